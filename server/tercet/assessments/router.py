@@ -1,0 +1,3 @@
+from tercet.core.routing import create_router
+
+router = create_router("assessments")

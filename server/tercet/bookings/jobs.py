@@ -1,0 +1,3 @@
+from tercet.core.jobs import Job
+
+JOBS: list[Job] = []

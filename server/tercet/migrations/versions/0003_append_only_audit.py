@@ -1,0 +1,24 @@
+"""Make audit entries append-only."""
+
+from alembic import op
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    op.execute(
+        """
+        CREATE FUNCTION refuse_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            RAISE EXCEPTION 'audit_entries is append-only; % is not allowed', TG_OP;
+        END $$
+        """
+    )
+    op.execute(
+        """
+        CREATE TRIGGER audit_entries_append_only
+        BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
+        FOR EACH STATEMENT EXECUTE FUNCTION refuse_audit_change()
+        """
+    )

@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from tercet.availability.models import AvailabilitySlot
+from tests.factories.postcodes import get_location
+from tests.factories.rows import save_row
+from tests.fakes import START_TIME
+
+
+async def create_slot(session, doctor, start=START_TIME, postcode="SE5 8AZ", **fields):
+    defaults = {
+        "doctor_id": doctor.id,
+        "start": start,
+        "end": start + timedelta(hours=8),
+        **get_location(postcode),
+    }
+    return await save_row(session, AvailabilitySlot(**defaults | fields))
