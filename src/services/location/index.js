@@ -1,0 +1,3 @@
+export { registerLocationTask } from "./backgroundUpdates";
+export { createLocationService } from "./locationService";
+export { LOCATION_UPDATE_INTERVAL_MS } from "./positions";
