@@ -32,7 +32,10 @@ def client(settings):
 
     @app.get("/api/failure")
     async def raise_error():
-        raise RuntimeError(PATIENT_NAME) from ValueError(PATIENT_NAME)
+        try:
+            return int(PATIENT_NAME)
+        except ValueError as error:
+            raise RuntimeError(PATIENT_NAME) from error
 
     return httpx.AsyncClient(
         transport=httpx.ASGITransport(app), base_url="http://localhost"
