@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
@@ -14,6 +14,13 @@ class AssessmentStatus(StrEnum):
     BOOKED = "booked"
     COMPLETED = "completed"
     CANCELLED = "cancelled"
+
+
+OPEN_STATUSES = (
+    AssessmentStatus.DRAFT,
+    AssessmentStatus.BOOKING,
+    AssessmentStatus.BOOKED,
+)
 
 
 class Outcome(StrEnum):
@@ -35,11 +42,24 @@ class HoldingPower(StrEnum):
     SECTION_5_4 = "section5_4"
 
 
+# Sorts open assessments by deadline, then those without one by time, then closed ones
+# latest first. Each offset exceeds every supported Unix time, so the groups never mix.
+URGENCY_RANK = """CASE
+    WHEN status IN ('completed', 'cancelled')
+        THEN 3e10 - date_part('epoch', scheduled_at AT TIME ZONE 'UTC')
+    WHEN deadline_at IS NULL
+        THEN 1e10 + date_part('epoch', scheduled_at AT TIME ZONE 'UTC')
+    ELSE date_part('epoch', deadline_at AT TIME ZONE 'UTC')
+END"""
+
+
 class Assessment(Base):
     __tablename__ = "assessments"
     __table_args__ = (
-        Index(None, "amhp_id", "scheduled_at"),
-        Index(None, "org_id", "scheduled_at"),
+        Index(None, "amhp_id", "urgency_rank", "id"),
+        Index(None, "org_id", "urgency_rank", "id"),
+        Index(None, "org_id", "status", "completed_at"),
+        Index(None, "org_id", "first_requested_at"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -60,9 +80,14 @@ class Assessment(Base):
     encrypted_meeting_details: Mapped[Ciphertext | None]
     holding_power: Mapped[HoldingPower | None]
     holding_started_at: Mapped[datetime | None]
+    holding_extension_hours: Mapped[int | None]
     deadline_at: Mapped[datetime | None]
+    # When each reminder is next due. Null if none remains to be sent.
+    deadline_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+    completion_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
     first_requested_at: Mapped[datetime | None]
-    # The first instant at which required_doctor_count doctors had accepted.
+    # The first instant after first_requested_at at which required_doctor_count
+    # doctors had accepted.
     filled_at: Mapped[datetime | None]
     outcome: Mapped[Outcome | None]
     assessed_at: Mapped[datetime | None]
@@ -70,5 +95,13 @@ class Assessment(Base):
     suggested_payer_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("organisations.id")
     )
+    encrypted_cancellation_reason: Mapped[Ciphertext | None]
+    urgency_rank: Mapped[float] = mapped_column(
+        Computed(URGENCY_RANK, persisted=True), deferred=True
+    )
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_STATUSES

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, column, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tercet.core.database import Base, UuidPrimaryKey
+from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
 
 
 class BookingStatus(StrEnum):
@@ -15,6 +15,20 @@ class BookingStatus(StrEnum):
     DECLINED = "declined"
     CANCELLED = "cancelled"
     EXPIRED = "expired"
+
+
+ACTIVE_STATUSES = (BookingStatus.REQUESTED, BookingStatus.ACCEPTED)
+
+
+class CancellationReason(StrEnum):
+    FILLED = "filled"
+    CANCELLED_BY_AMHP = "cancelledByAmhp"
+    WITHDRAWN = "withdrawn"
+    ASSESSMENT_CANCELLED = "assessmentCancelled"
+    ASSESSMENT_COMPLETED = "assessmentCompleted"
+    DID_NOT_ATTEND = "didNotAttend"
+    DOCTOR_UNAVAILABLE = "doctorUnavailable"
+    AMHP_UNAVAILABLE = "amhpUnavailable"
 
 
 class Booking(Base):
@@ -27,6 +41,14 @@ class Booking(Base):
             name="ex_bookings_overlap",
         ),
         Index(None, "doctor_id", "starts_at"),
+        Index(
+            "uq_bookings_active",
+            "assessment_id",
+            "doctor_id",
+            unique=True,
+            postgresql_where=text("status IN ('requested', 'accepted')"),
+        ),
+        Index(None, "expires_at", postgresql_where=text("status = 'requested'")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -40,8 +62,17 @@ class Booking(Base):
     ends_at: Mapped[datetime]
     # False until the doctor accepts, or confirms a booking agreed by phone.
     is_accepted_by_doctor: Mapped[bool] = mapped_column(default=False)
+    is_agreed_by_phone: Mapped[bool] = mapped_column(default=False)
+    # True from a phone agreement or a reschedule until the doctor confirms.
+    is_awaiting_confirmation: Mapped[bool] = mapped_column(default=False)
+    cancellation_reason: Mapped[CancellationReason | None]
+    # The note that came with the latest change of status.
+    encrypted_note: Mapped[Ciphertext | None]
     expires_at: Mapped[datetime]
+    seen_at: Mapped[datetime | None]
     responded_at: Mapped[datetime | None]
+    # Incremented by a reschedule, so that a doctor cannot accept an outdated time.
+    version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
 
 
