@@ -1,6 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
+from uuid import UUID
 
+from sqlalchemy import JSON, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, UuidPrimaryKey
@@ -12,8 +14,12 @@ class OrganisationType(StrEnum):
     BOTH = "both"
 
 
+PAYER_TYPES = (OrganisationType.PAYING, OrganisationType.BOTH)
+
+
 class Organisation(Base):
     __tablename__ = "organisations"
+    __table_args__ = (Index(None, "name", "id"),)
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
@@ -22,3 +28,19 @@ class Organisation(Base):
     forms_enabled: Mapped[bool] = mapped_column(default=False)
     is_second_factor_required: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
+
+
+class RateSchedule(Base):
+    """A payer's rates, from `effective_from` until its next schedule."""
+
+    __tablename__ = "rate_schedules"
+
+    org_id: Mapped[UUID] = mapped_column(
+        ForeignKey("organisations.id"), primary_key=True
+    )
+    effective_from: Mapped[date] = mapped_column(primary_key=True)
+    # Pence by fee type. JSON keeps the order of the keys, which JSONB does not.
+    fee_rates: Mapped[dict[str, int]] = mapped_column(JSON)
+    mileage_rate_pence: Mapped[int]
+    updated_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    updated_at: Mapped[datetime]
