@@ -1,7 +1,7 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text, true
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -22,6 +22,9 @@ class AvailabilitySlot(Base):
             (func.tstzrange(column("start"), column("end")), "&&"),
             where=text("NOT is_available_now"),
             name="ex_availability_slots_overlap",
+            # Moving a series updates its rows one at a time.
+            deferrable=True,
+            initially="DEFERRED",
         ),
         Index(None, "doctor_id", "start"),
     )
@@ -37,3 +40,28 @@ class AvailabilitySlot(Base):
     recurrence_group_id: Mapped[UUID | None]
     note: Mapped[str | None]
     version: Mapped[int] = mapped_column(default=1)
+    # False once the doctor was reminded that the series ends, or chose its end.
+    is_end_reminder_enabled: Mapped[bool] = mapped_column(
+        default=True, server_default=true()
+    )
+
+
+class LeavePeriod(Base):
+    """An interval that the doctor cleared. Extending a series skips it."""
+
+    __tablename__ = "leave_periods"
+
+    id: Mapped[UuidPrimaryKey]
+    doctor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+
+
+class ApprovalReminder(Base):
+    """A reminder that was sent. The primary key prevents a second one."""
+
+    __tablename__ = "approval_reminders"
+
+    doctor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    expiry_date: Mapped[date] = mapped_column(primary_key=True)
+    threshold_days: Mapped[int] = mapped_column(primary_key=True)
