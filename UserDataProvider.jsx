@@ -1,0 +1,65 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { createContext, use, useEffect, useState } from "react";
+
+import { apiClient, createOutbox, createUserStorage } from "#services";
+
+import { createQueryClient } from "./queryClient";
+import { createPersistOptions } from "./queryPersistence";
+import { useRealtimeInvalidation } from "./useRealtime";
+import { useServices } from "./useServices";
+
+const UserDataContext = createContext(null);
+
+export function useUserData() {
+  return use(UserDataContext);
+}
+
+function createUserData(userId, queryClient, { connectivity, storedFiles }) {
+  const storage = createUserStorage(userId);
+  const outbox = createOutbox({
+    client: apiClient,
+    storage,
+    connectivity,
+    storedFiles,
+    onItemSynced: ({ queryKeys }) =>
+      Promise.all(
+        queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))
+      ),
+  });
+  return { storage, outbox, persistOptions: createPersistOptions(storage) };
+}
+
+function SignedInDataProvider({ userId, queryClient, children }) {
+  const services = useServices();
+  const [userData] = useState(() =>
+    createUserData(userId, queryClient, services)
+  );
+  useEffect(() => userData.outbox.start(), [userData]);
+  useRealtimeInvalidation(queryClient);
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={userData.persistOptions}
+    >
+      <UserDataContext value={userData}>{children}</UserDataContext>
+    </PersistQueryClientProvider>
+  );
+}
+
+/**
+ * Provides the query cache and, when `userId` is set, that user's storage,
+ * outbox and socket. Key it by `userId`, so that two users share nothing.
+ */
+export function UserDataProvider({ userId, children }) {
+  const [queryClient] = useState(createQueryClient);
+
+  return userId ? (
+    <SignedInDataProvider userId={userId} queryClient={queryClient}>
+      {children}
+    </SignedInDataProvider>
+  ) : (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}

@@ -1,0 +1,2 @@
+export { createBackoffTimer } from "./backoffTimer";
+export { createMutex } from "./mutex";

@@ -1,0 +1,2 @@
+export { affectsRecord, applyOutboxItems, getSyncStatus } from "./items";
+export { createOutbox } from "./outbox";

@@ -1,0 +1,25 @@
+import { useColorScheme } from "react-native";
+
+import { usePreferencesStore } from "#stores";
+
+import { useIsHighContrastPreferred } from "./useIsHighContrastPreferred";
+
+const setThemePreference = (themePreference) =>
+  usePreferencesStore.setState({ themePreference });
+
+/** Returns "system", "light", "dark" or "highContrast", and its setter. */
+export function useThemePreference() {
+  const themePreference = usePreferencesStore((state) => state.themePreference);
+  return [themePreference, setThemePreference];
+}
+
+/** Returns the key in `themes` that the preference and the system select. */
+export function useThemeName() {
+  const [themePreference] = useThemePreference();
+  const colorScheme = useColorScheme();
+  const isHighContrastPreferred = useIsHighContrastPreferred();
+
+  if (themePreference !== "system") return themePreference;
+  if (isHighContrastPreferred) return "highContrast";
+  return colorScheme === "dark" ? "dark" : "light";
+}
