@@ -1,0 +1,23 @@
+"""Compares names and addresses, ignoring case, spacing and punctuation."""
+
+import re
+
+# A separator between two numbers is significant ("1, 23" is not "12, 3"), unless
+# it precedes the inward code of a postcode.
+NUMBER_SEPARATOR = re.compile(r"(?<=\d)[\W_]+(?=\d)(?!\d[a-z]{2}\b)")
+# Unicode classes U+02BC, the modifier apostrophe, as a letter.
+IGNORED_CHARACTERS = re.compile(r"[\W_\u02bc]+")
+TITLE_PREFIX = re.compile(r"^((dr|doctor|prof|professor)\b\W*)+", re.IGNORECASE)
+
+
+def build_comparison_key(text: str) -> str:
+    parts = NUMBER_SEPARATOR.split(text.casefold())
+    return " ".join(IGNORED_CHARACTERS.sub("", part) for part in parts)
+
+
+def is_same_text(first: str, second: str) -> bool:
+    return build_comparison_key(first) == build_comparison_key(second)
+
+
+def remove_title(name: str) -> str:
+    return TITLE_PREFIX.sub("", name)
