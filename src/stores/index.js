@@ -1,0 +1,2 @@
+export { useLinkStore } from "./linkStore";
+export { usePreferencesStore } from "./preferencesStore";
