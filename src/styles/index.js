@@ -1,0 +1,4 @@
+export { getToneTokens, logoColors } from "./colors";
+export { radii, sizes, spacing, useIsWideLayout } from "./layout";
+export { themes, useColors } from "./themes";
+export { fontAssets, fontFamilies, typography } from "./typography";
