@@ -48,6 +48,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
         sa.UniqueConstraint("ods_code", name=op.f("uq_organisations_ods_code")),
     )
+    op.create_index(
+        op.f("ix_organisations_name_id"), "organisations", ["name", "id"], unique=False
+    )
     op.create_table(
         "postcode_districts",
         sa.Column("district", sa.Text(), nullable=False),
@@ -57,12 +60,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("district", name=op.f("pk_postcode_districts")),
     )
     op.create_table(
+        "postcode_editions",
+        sa.Column("edition", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("edition", name=op.f("pk_postcode_editions")),
+    )
+    op.create_table(
         "postcodes",
-        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(collation="C"), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("country", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("postcode", name=op.f("pk_postcodes")),
+    )
+    op.create_index(
+        "ix_postcodes_point",
+        "postcodes",
+        [sa.literal_column("point(0.6 * lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "queued_emails",
@@ -80,6 +95,15 @@ def upgrade() -> None:
         "queued_emails",
         ["next_attempt_at"],
         unique=False,
+    )
+    op.create_table(
+        "settlements",
+        sa.Column("geonames_id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("geonames_id", name=op.f("pk_settlements")),
     )
     op.create_table(
         "users",
@@ -131,6 +155,21 @@ def upgrade() -> None:
         op.f("ix_users_verifying_org_id"), "users", ["verifying_org_id"], unique=False
     )
     op.create_table(
+        "approval_reminders",
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("threshold_days", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["users.id"], name=op.f("fk_approval_reminders_doctor_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "doctor_id",
+            "expiry_date",
+            "threshold_days",
+            name=op.f("pk_approval_reminders"),
+        ),
+    )
+    op.create_table(
         "assessments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.Text(), nullable=False),
@@ -175,7 +214,10 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("holding_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("holding_extension_hours", sa.Integer(), nullable=True),
         sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deadline_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completion_reminder_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("filled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
@@ -199,6 +241,16 @@ def upgrade() -> None:
         sa.Column("assessed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suggested_payer_id", sa.Uuid(), nullable=True),
+        sa.Column("encrypted_cancellation_reason", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "urgency_rank",
+            sa.Double(),
+            sa.Computed(
+                "CASE\n    WHEN status IN ('completed', 'cancelled')\n        THEN 3e10 - date_part('epoch', scheduled_at AT TIME ZONE 'UTC')\n    WHEN deadline_at IS NULL\n        THEN 1e10 + date_part('epoch', scheduled_at AT TIME ZONE 'UTC')\n    ELSE date_part('epoch', deadline_at AT TIME ZONE 'UTC')\nEND",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -216,15 +268,39 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_assessments_reference")),
     )
     op.create_index(
-        op.f("ix_assessments_amhp_id_scheduled_at"),
+        op.f("ix_assessments_amhp_id_urgency_rank_id"),
         "assessments",
-        ["amhp_id", "scheduled_at"],
+        ["amhp_id", "urgency_rank", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_assessments_org_id_scheduled_at"),
+        op.f("ix_assessments_completion_reminder_at"),
         "assessments",
-        ["org_id", "scheduled_at"],
+        ["completion_reminder_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assessments_deadline_reminder_at"),
+        "assessments",
+        ["deadline_reminder_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assessments_org_id_first_requested_at"),
+        "assessments",
+        ["org_id", "first_requested_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assessments_org_id_status_completed_at"),
+        "assessments",
+        ["org_id", "status", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assessments_org_id_urgency_rank_id"),
+        "assessments",
+        ["org_id", "urgency_rank", "id"],
         unique=False,
     )
     op.create_table(
@@ -274,10 +350,18 @@ def upgrade() -> None:
         sa.Column("recurrence_group_id", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "is_end_reminder_enabled",
+            sa.Boolean(),
+            server_default=sa.text("true"),
+            nullable=False,
+        ),
         postgresql.ExcludeConstraint(
             (sa.column("doctor_id"), "="),
             (sa.text('tstzrange(start, "end")'), "&&"),
             where=sa.text("NOT is_available_now"),
+            deferrable="True",
+            initially="DEFERRED",
             using="gist",
             name="ex_availability_slots_overlap",
         ),
@@ -340,6 +424,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_doctor_profiles")),
     )
     op.create_table(
+        "leave_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["users.id"], name=op.f("fk_leave_periods_doctor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leave_periods")),
+    )
+    op.create_index(
+        op.f("ix_leave_periods_doctor_id"), "leave_periods", ["doctor_id"], unique=False
+    )
+    op.create_table(
         "memberships",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -375,6 +473,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rate_schedules",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("fee_rates", sa.JSON(), nullable=False),
+        sa.Column("mileage_rate_pence", sa.Integer(), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_rate_schedules_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by_id"],
+            ["users.id"],
+            name=op.f("fk_rate_schedules_updated_by_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "org_id", "effective_from", name=op.f("pk_rate_schedules")
+        ),
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("assessment_id", sa.Uuid(), nullable=False),
@@ -396,8 +514,30 @@ def upgrade() -> None:
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_accepted_by_doctor", sa.Boolean(), nullable=False),
+        sa.Column("is_agreed_by_phone", sa.Boolean(), nullable=False),
+        sa.Column("is_awaiting_confirmation", sa.Boolean(), nullable=False),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "filled",
+                "cancelledByAmhp",
+                "withdrawn",
+                "assessmentCancelled",
+                "assessmentCompleted",
+                "didNotAttend",
+                "doctorUnavailable",
+                "amhpUnavailable",
+                name="cancellationreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("encrypted_note", sa.LargeBinary(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("doctor_id"), "="),
@@ -424,4 +564,231 @@ def upgrade() -> None:
         "bookings",
         ["doctor_id", "starts_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_expires_at"),
+        "bookings",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_index(
+        "uq_bookings_active",
+        "bookings",
+        ["assessment_id", "doctor_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('requested', 'accepted')"),
+    )
+    op.create_table(
+        "claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "number",
+            sa.Integer(),
+            sa.Identity(always=False, start=100001),
+            nullable=False,
+        ),
+        sa.Column(
+            "reference",
+            sa.Text(),
+            sa.Computed("'C-' || number::text", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("paying_org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "underReview",
+                "approved",
+                "rejected",
+                "paid",
+                name="claimstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "queue",
+            sa.Enum(
+                "toReview",
+                "approved",
+                "rejected",
+                "paid",
+                name="claimqueue",
+                native_enum=False,
+                length=32,
+            ),
+            sa.Computed(
+                "CASE WHEN submitted_at IS NULL THEN NULL WHEN status IN ('submitted', 'underReview') THEN 'toReview' ELSE status END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("doctor_name", sa.Text(), nullable=False),
+        sa.Column("gmc_number", sa.Text(), nullable=False),
+        sa.Column("assessed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fee_pence", sa.Integer(), nullable=False),
+        sa.Column("mileage_rate_pence", sa.Integer(), nullable=False),
+        sa.Column("fee_type", sa.Text(), nullable=False),
+        sa.Column("mile_tenths", sa.Integer(), nullable=False),
+        sa.Column("mileage_pence", sa.Integer(), nullable=False),
+        sa.Column("expenses_pence", sa.Integer(), nullable=False),
+        sa.Column("expenses_description", sa.Text(), server_default="", nullable=False),
+        sa.Column("total_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "flags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("return_trip_miles", sa.Integer(), nullable=True),
+        sa.Column("duplicate_reference", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column("payment_reference", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "doctor_name || ' ' || gmc_number || ' C-' || number::text || ' ' || coalesce(payment_reference, '')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "mile_tenths BETWEEN 0 AND 5000", name=op.f("ck_claims_miles")
+        ),
+        sa.CheckConstraint(
+            "total_pence = fee_pence + mileage_pence + expenses_pence",
+            name=op.f("ck_claims_total"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["approved_by_id"], ["users.id"], name=op.f("fk_claims_approved_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_claims_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["users.id"], name=op.f("fk_claims_doctor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["paying_org_id"],
+            ["organisations.id"],
+            name=op.f("fk_claims_paying_org_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claims")),
+        sa.UniqueConstraint(
+            "doctor_id", "assessment_id", name=op.f("uq_claims_doctor_id_assessment_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_paid_on_submitted_at"),
+        "claims",
+        ["paying_org_id", "paid_on", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_queue_assessed_at_number"),
+        "claims",
+        ["paying_org_id", "queue", "assessed_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_queue_doctor_name_number"),
+        "claims",
+        ["paying_org_id", "queue", "doctor_name", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_queue_submitted_at_number"),
+        "claims",
+        ["paying_org_id", "queue", "submitted_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_queue_total_pence_number"),
+        "claims",
+        ["paying_org_id", "queue", "total_pence", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_submitted_at_number"),
+        "claims",
+        ["paying_org_id", "submitted_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_claims_search_text",
+        "claims",
+        [sa.literal_column("fold_text(search_text)").label("folded_text")],
+        unique=False,
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "claim_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("claim_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_file_name", sa.LargeBinary(), nullable=False),
+        sa.Column("media_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_path", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["claim_id"], ["claims.id"], name=op.f("fk_claim_attachments_claim_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claim_attachments")),
+    )
+    op.create_index(
+        op.f("ix_claim_attachments_claim_id"),
+        "claim_attachments",
+        ["claim_id"],
+        unique=False,
+    )
+    op.create_table(
+        "claim_events",
+        sa.Column("claim_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "underReview",
+                "approved",
+                "rejected",
+                "paid",
+                name="claimstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("paying_org_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("amounts", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["by_user_id"], ["users.id"], name=op.f("fk_claim_events_by_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["claim_id"],
+            ["claims.id"],
+            name=op.f("fk_claim_events_claim_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["paying_org_id"],
+            ["organisations.id"],
+            name=op.f("fk_claim_events_paying_org_id"),
+        ),
+        sa.PrimaryKeyConstraint("claim_id", "version", name=op.f("pk_claim_events")),
     )

@@ -1,0 +1,5 @@
+export * from "./Button";
+export * from "./CallButton";
+export * from "./Chip";
+export * from "./IconButton";
+export * from "./Touchable";

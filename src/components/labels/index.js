@@ -1,0 +1,3 @@
+export * from "./Badge";
+export * from "./CountBadge";
+export * from "./IconText";

@@ -1,0 +1,4 @@
+export * from "./Column";
+export * from "./Divider";
+export * from "./Row";
+export * from "./SplitView";

@@ -1,0 +1,88 @@
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { radii, spacing, useColors, useIsWideLayout } from "#styles";
+
+const ENTERING_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: 48 }] } },
+  animationDuration: 160,
+  animationTimingFunction: "ease-out",
+};
+
+/** The modal, backdrop and surface of a Sheet. */
+export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isDialog = useIsWideLayout();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {/* On Android, a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView
+        style={[styles.root, { backgroundColor: colors.overlay }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onRequestClose}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.frame,
+            isDialog && styles.dialogFrame,
+            { paddingTop: insets.top + spacing.xl },
+          ]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onRequestClose}
+            style={[
+              styles.surface,
+              isDialog ? styles.dialog : styles.sheet,
+              {
+                maxWidth,
+                paddingBottom: insets.bottom + 20,
+                backgroundColor: colors.surface,
+                borderColor: colors.border,
+              },
+              !isMotionReduced && ENTERING_ANIMATION,
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  frame: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  dialogFrame: { justifyContent: "center" },
+  surface: { width: "100%", flexShrink: 1, paddingTop: spacing.lg },
+  sheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  dialog: {
+    marginBottom: spacing.xl,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+});

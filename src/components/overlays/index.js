@@ -1,0 +1,3 @@
+export * from "./ConfirmSheet";
+export * from "./DiscardGuard";
+export * from "./Sheet";

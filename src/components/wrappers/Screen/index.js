@@ -1,0 +1,2 @@
+export { Screen } from "./Screen";
+export { ScreenSlotsContext } from "./ScreenSlotsContext";
