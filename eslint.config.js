@@ -26,7 +26,7 @@ function createLayerConfig([layer, allowedLayers]) {
   );
   const patterns = [
     {
-      regex: `^(#|(\\.\\./)+)(${[...forbiddenLayers, "dev"].join("|")})(/|$)`,
+      regex: `^(#|(\\.\\./)+)(${[...forbiddenLayers, "dev", "testing"].join("|")})(/|$)`,
       message: `src/${layer} must not import this layer. See docs/architecture.md.`,
     },
     {

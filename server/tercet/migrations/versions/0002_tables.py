@@ -106,6 +106,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("geonames_id", name=op.f("pk_settlements")),
     )
     op.create_table(
+        "hospitals",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("comparison_key", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_hospitals_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "comparison_key", name=op.f("pk_hospitals")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -733,6 +745,83 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "forms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "template_code",
+            sa.Enum(
+                "A2",
+                "A3",
+                "A4",
+                "A6",
+                "A7",
+                "A8",
+                name="templatecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "shared",
+                "partiallySigned",
+                "signed",
+                "void",
+                name="formstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("signer_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("encrypted_fields", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "field_authors", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "signed_wording", postgresql.JSONB(astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("pdf_path", sa.Text(), nullable=True),
+        sa.Column("corrects_form_id", sa.Uuid(), nullable=True),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'signed') = (pdf_path IS NOT NULL)",
+            name=op.f("ck_forms_signed_has_pdf"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_forms_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["corrects_form_id"], ["forms.id"], name=op.f("fk_forms_corrects_form_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_forms_creator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forms")),
+    )
+    op.create_index(
+        op.f("ix_forms_assessment_id"), "forms", ["assessment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_forms_corrects_form_id"), "forms", ["corrects_form_id"], unique=False
+    )
+    op.create_index(
+        "uq_forms_signed_correction",
+        "forms",
+        ["corrects_form_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'signed'"),
+    )
+    op.create_table(
         "claim_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("claim_id", sa.Uuid(), nullable=False),
@@ -791,4 +880,25 @@ def upgrade() -> None:
             name=op.f("fk_claim_events_paying_org_id"),
         ),
         sa.PrimaryKeyConstraint("claim_id", "version", name=op.f("pk_claim_events")),
+    )
+    op.create_table(
+        "form_signatures",
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("image_path", sa.Text(), nullable=False),
+        sa.Column("signer_name", sa.Text(), nullable=False),
+        sa.Column("is_section_12_approved", sa.Boolean(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["forms.id"], name=op.f("fk_form_signatures_form_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_form_signatures_user_id")
+        ),
+        sa.PrimaryKeyConstraint("form_id", "user_id", name=op.f("pk_form_signatures")),
+    )
+    op.create_index(
+        op.f("ix_form_signatures_user_id"), "form_signatures", ["user_id"], unique=False
     )
