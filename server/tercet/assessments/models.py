@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
 
+DEFAULT_DURATION_MINUTES = 120
+MAX_DOCTOR_COUNT = 2
+
 
 class AssessmentStatus(StrEnum):
     DRAFT = "draft"
@@ -72,8 +75,8 @@ class Assessment(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     scheduled_at: Mapped[datetime]
-    duration_minutes: Mapped[int] = mapped_column(default=120)
-    required_doctor_count: Mapped[int] = mapped_column(default=2)
+    duration_minutes: Mapped[int] = mapped_column(default=DEFAULT_DURATION_MINUTES)
+    required_doctor_count: Mapped[int] = mapped_column(default=MAX_DOCTOR_COUNT)
     expertise: Mapped[list[str]] = mapped_column(default=list)
     service_user_initials: Mapped[str]
     local_ref: Mapped[str]

@@ -61,7 +61,7 @@ async def apply_cancellation(
 async def record_expiries(transaction: Transaction, locked: LockedAssessment) -> None:
     """Store and announce the expiry of each request that has reached `expires_at`."""
     for booking in locked.get_bookings(BookingStatus.REQUESTED):
-        if booking.expires_at <= transaction.now:
+        if booking.get_effective_status(transaction.now) == BookingStatus.EXPIRED:
             set_booking_status(transaction, locked, booking, BookingStatus.EXPIRED)
             record_booking_change(transaction, None, locked, booking, "booking.expired")
             await notify_amhp(transaction, locked, booking, "bookingExpired")

@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, column, func, text
+from sqlalchemy import (
+    ColumnElement,
+    ForeignKey,
+    Index,
+    case,
+    column,
+    func,
+    literal,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -74,6 +83,22 @@ class Booking(Base):
     # Incremented by a reschedule, so that a doctor cannot accept an outdated time.
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
+
+    def get_effective_status(self, now: datetime) -> BookingStatus:
+        """A request is expired from `expires_at`, whether or not the job has run."""
+        is_expired = self.status == BookingStatus.REQUESTED and self.expires_at <= now
+        return BookingStatus.EXPIRED if is_expired else self.status
+
+
+def build_effective_status(
+    now: datetime | ColumnElement[datetime],
+) -> ColumnElement[BookingStatus]:
+    """Build the SQL equivalent of `Booking.get_effective_status`."""
+    is_expired = (Booking.status == BookingStatus.REQUESTED) & (
+        Booking.expires_at <= now
+    )
+    expired = literal(BookingStatus.EXPIRED, Booking.status.type)
+    return case((is_expired, expired), else_=Booking.status)
 
 
 # Matches the bookings whose doctor may see the assessment's details.
