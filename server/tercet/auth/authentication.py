@@ -1,11 +1,12 @@
 """Resolves an access token to its user. Nothing is cached between requests."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import and_, bindparam, exists, func, select
 
 from tercet.auth.access_tokens import decode_access_token
 from tercet.auth.models import Device
 from tercet.core.errors import UnauthenticatedError
 from tercet.core.transaction import Transaction
+from tercet.organisations.models import Organisation
 from tercet.users.models import Membership, User, UserStatus
 from tercet.users.principal import Principal
 
@@ -21,6 +22,15 @@ PRINCIPAL_STATEMENT = (
             .where(Membership.user_id == User.id)
             .scalar_subquery()
         ).label("org_ids"),
+        and_(
+            User.status == UserStatus.VERIFIED,
+            User.second_factor_enabled_at.is_(None),
+            exists().where(
+                Membership.user_id == User.id,
+                Membership.org_id == Organisation.id,
+                Organisation.is_second_factor_required,
+            ),
+        ).label("is_second_factor_setup_required"),
     )
     .join(Device, Device.user_id == User.id)
     .where(Device.id == bindparam("device_id"))

@@ -18,6 +18,13 @@ BearerCredentials = Annotated[
 ]
 
 
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
 async def require_signed_in_user(
     request: Request, transaction: RequestTransaction, credentials: BearerCredentials
 ) -> Principal:
@@ -42,6 +49,11 @@ def require_roles(*roles: Role) -> Callable[[Principal], Awaitable[Principal]]:
             raise ForbiddenError(
                 "account_not_verified",
                 f"user status must be verified, got {principal.status}",
+            )
+        if principal.is_second_factor_setup_required:
+            raise ForbiddenError(
+                "second_factor_setup_required",
+                "an organisation of the user requires a second factor",
             )
         if principal.role not in roles:
             raise ForbiddenError(

@@ -1,3 +1,9 @@
-from tercet.core.routing import create_router
+from fastapi import APIRouter
 
-router = create_router("auth")
+from tercet.auth.routers import credentials, invitations, second_factors, sessions
+
+router = APIRouter()
+router.include_router(sessions.router)
+router.include_router(credentials.router)
+router.include_router(second_factors.router)
+router.include_router(invitations.router)

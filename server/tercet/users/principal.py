@@ -18,3 +18,4 @@ class Principal:
     org_ids: list[UUID]
     device_id: UUID
     token_expires_at: datetime
+    is_second_factor_setup_required: bool = False

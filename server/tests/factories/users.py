@@ -62,6 +62,8 @@ async def create_doctor(
     defaults = {
         "user_id": doctor.id,
         "gmc_number": f"{next(sequence):07}",
+        "is_gmc_number_verified": doctor.status
+        in {UserStatus.VERIFIED, UserStatus.SUSPENDED},
         "s12_expiry_date": date(2030, 6, 30),
     }
     doctor.profile = await save_row(
