@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
 
 DEFAULT_DURATION_MINUTES = 120
+MAX_DURATION_MINUTES = 720
 MAX_DOCTOR_COUNT = 2
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import (
     ColumnElement,
     ForeignKey,
     Index,
+    SQLColumnExpression,
     case,
     column,
     func,
@@ -91,7 +92,7 @@ class Booking(Base):
 
 
 def build_effective_status(
-    now: datetime | ColumnElement[datetime],
+    now: datetime | SQLColumnExpression[datetime],
 ) -> ColumnElement[BookingStatus]:
     """Build the SQL equivalent of `Booking.get_effective_status`."""
     is_expired = (Booking.status == BookingStatus.REQUESTED) & (
