@@ -27,6 +27,15 @@ class AvailabilitySlot(Base):
             initially="DEFERRED",
         ),
         Index(None, "doctor_id", "start"),
+        # Serves the doctor search as an index-only scan.
+        Index(
+            "ix_availability_slots_search",
+            "start",
+            "lat",
+            "lng",
+            "end",
+            postgresql_include=["doctor_id"],
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
