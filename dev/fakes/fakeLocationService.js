@@ -16,7 +16,7 @@ export function createFakeLocationService({
 } = {}) {
   const service = {
     permission,
-    backgroundUpdatesEndAt: null,
+    liveUpdatesEndAt: null,
     isSettingsOpen: false,
     getPermission: async () => service.permission,
     async requestPermission() {
@@ -27,11 +27,11 @@ export function createFakeLocationService({
       if (!position) throw new Error("No position is available");
       return position;
     },
-    async startBackgroundUpdates({ endsAt }) {
-      service.backgroundUpdatesEndAt = endsAt;
+    async startLiveUpdates({ endsAt }) {
+      service.liveUpdatesEndAt = endsAt;
     },
-    async stopBackgroundUpdates() {
-      service.backgroundUpdatesEndAt = null;
+    async stopLiveUpdates() {
+      service.liveUpdatesEndAt = null;
     },
     async openSettings() {
       service.isSettingsOpen = true;

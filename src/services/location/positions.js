@@ -1,5 +1,10 @@
+import * as Location from "expo-location";
+
 /** The minimum interval between live location updates. The server enforces it. */
 export const LOCATION_UPDATE_INTERVAL_MS = 5 * 60 * 1000;
+
+const MAX_POSITION_AGE_MS = 60 * 1000;
+const POSITION_TIMEOUT_MS = 15 * 1000;
 
 /** @typedef {{ lat: number, lng: number }} Position */
 
@@ -9,4 +14,28 @@ export const LOCATION_UPDATE_INTERVAL_MS = 5 * 60 * 1000;
  */
 export function convertToPosition({ coords }) {
   return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** expo-location has no timeout, and a fix may never arrive indoors. */
+function requestLocation() {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS
+    );
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      // Read only by browsers, where expo-location defaults to Infinity.
+      maximumAge: MAX_POSITION_AGE_MS,
+    })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export async function getCurrentPosition() {
+  const cachedLocation = await Location.getLastKnownPositionAsync({
+    maxAge: MAX_POSITION_AGE_MS,
+  });
+  return convertToPosition(cachedLocation ?? (await requestLocation()));
 }
