@@ -2,6 +2,7 @@ export * from "./accounts";
 export * from "./administration";
 export * from "./assessments";
 export * from "./claims";
+export * from "./common";
 export * from "./device";
 export * from "./diary";
 export * from "./forms";
