@@ -2,11 +2,6 @@
 
 import json
 
-from dev.settings import create_dev_settings
-from tercet.core.clock import SystemClock
-from tercet.core.mail import SmtpMailer
-from tercet.main import create_app
+from dev.app import create_dev_app
 
-settings = create_dev_settings()
-app = create_app(settings=settings, clock=SystemClock(), mailer=SmtpMailer(settings))
-print(json.dumps(app.openapi(), indent=2))
+print(json.dumps(create_dev_app().openapi(), indent=2))

@@ -1,5 +1,6 @@
 """Settings for development and tests. The keys here are public."""
 
+import os
 from pathlib import Path
 
 from dev.databases import get_database_url
@@ -14,10 +15,10 @@ def create_dev_settings(**overrides: object) -> Settings:
         "database_url": get_database_url(),
         "secret_key": "development-only-secret-key-0123456789",
         "encryption_keys": "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleS4=",
-        "public_url": "http://localhost:8081",
+        "public_url": os.environ.get("PUBLIC_URL", "http://localhost:8081"),
         "smtp_url": "smtp://localhost:1025",
         "mail_from": "tercet@example.org",
-        "storage_directory": STORAGE_DIRECTORY,
-        "forms_enabled": True,
+        "storage_directory": os.environ.get("STORAGE_DIRECTORY", STORAGE_DIRECTORY),
+        "forms_enabled": os.environ.get("FORMS_ENABLED", "true"),
     }
     return Settings(**defaults | overrides)

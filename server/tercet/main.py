@@ -16,10 +16,13 @@ from tercet.core.openapi import PROBLEM_RESPONSES, Application, get_operation_id
 from tercet.core.problems import register_problem_handlers
 from tercet.core.storage import FileStorage
 from tercet.core.transaction import Resources
+from tercet.forms.wording import FormWording
 from tercet.realtime import SocketPublisher, UserNamespace, create_socket_server
 from tercet.routes import ROUTERS
 from tercet.scheduler import create_scheduler
+from tercet.security.middleware import add_security_middleware
 from tercet.settings import Settings
+from tercet.website import serve_website
 
 
 @asynccontextmanager
@@ -36,7 +39,7 @@ def create_app(
     settings: Settings,
     clock: Clock,
     mailer: Mailer,
-    form_wording: object = None,
+    form_wording: FormWording,
     allowed_origins: Sequence[str] = (),
 ) -> FastAPI:
     """Create the application.
@@ -70,13 +73,16 @@ def create_app(
     register_problem_handlers(app)
     for router in ROUTERS:
         app.include_router(router, prefix="/api")
+    if settings.web_build_directory:
+        serve_website(app, settings.web_build_directory)
+    add_security_middleware(app, settings)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=allowed_origins,
         allow_credentials=True,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Content-Disposition", "Retry-After"],
+        expose_headers=["Content-Disposition", "Retry-After", "X-Request-Id"],
     )
     app.add_middleware(lambda inner_app: socketio.ASGIApp(socket_server, inner_app))
     return app

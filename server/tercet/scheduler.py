@@ -8,7 +8,6 @@ from tercet.assessments import jobs as assessment_jobs
 from tercet.auth import jobs as auth_jobs
 from tercet.availability import jobs as availability_jobs
 from tercet.bookings import jobs as booking_jobs
-from tercet.claims import jobs as claim_jobs
 from tercet.core import idempotency
 from tercet.core.jobs import Job
 from tercet.core.transaction import Resources, open_transaction
@@ -19,7 +18,6 @@ JOBS = [
     *auth_jobs.JOBS,
     *availability_jobs.JOBS,
     *booking_jobs.JOBS,
-    *claim_jobs.JOBS,
     *idempotency.JOBS,
     *notification_jobs.JOBS,
 ]

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
 from dev.settings import create_dev_settings
+from dev.specimen_wording import SPECIMEN_WORDING
 from tercet.auth.access_tokens import encode_access_token
 from tercet.auth.passwords import password_context
 from tercet.core.storage import FileStorage
@@ -43,7 +44,12 @@ def database_url():
 @pytest.fixture(scope="session")
 async def shared_app(database_url):
     settings = create_dev_settings(database_url=database_url, redis_url=None)
-    app = create_app(settings=settings, clock=FakeClock(), mailer=FakeMailer())
+    app = create_app(
+        settings=settings,
+        clock=FakeClock(),
+        mailer=FakeMailer(),
+        form_wording=SPECIMEN_WORDING,
+    )
     async with AsyncSession(app.state.resources.engine) as session:
         await create_postcodes(session)
     yield app

@@ -35,7 +35,7 @@ async def create_note(note: Note, user: VerifiedUser, transaction: RequestTransa
 
 @pytest.fixture
 def app(settings, clock, mailer, resources):
-    app = create_app(settings=settings, clock=clock, mailer=mailer)
+    app = create_app(settings=settings, clock=clock, mailer=mailer, form_wording={})
     app.state.resources = resources
     app.include_router(router, prefix="/api")
     return app

@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -141,14 +148,19 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("status_reason", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_email", sa.Text(), nullable=True),
         sa.Column(
             "muted_email_categories", postgresql.ARRAY(sa.Text()), nullable=False
         ),
         sa.Column("phones", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "second_factor_enabled_at", sa.DateTime(timezone=True), nullable=True
+        ),
         sa.Column("verifying_org_id", sa.Uuid(), nullable=False),
         sa.Column("work_address", sa.Text(), nullable=True),
         sa.Column("acting_authority", sa.Text(), nullable=True),
@@ -164,7 +176,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(
+        "ix_users_folded_name",
+        "users",
+        [sa.literal_column("fold_text(name)").label("folded_name")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_users_verifying_org_id"), "users", ["verifying_org_id"], unique=False
+    )
+    op.create_table(
+        "admin_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_admin_invitations_inviter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_admin_invitations_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admin_invitations")),
+        sa.UniqueConstraint(
+            "org_id", "email", name=op.f("uq_admin_invitations_org_id_email")
+        ),
+        sa.UniqueConstraint(
+            "token_digest", name=op.f("uq_admin_invitations_token_digest")
+        ),
     )
     op.create_table(
         "approval_reminders",
@@ -392,10 +435,22 @@ def upgrade() -> None:
         ["doctor_id", "start"],
         unique=False,
     )
+    op.create_index(
+        "ix_availability_slots_search",
+        "availability_slots",
+        ["start", "lat", "lng", "end"],
+        unique=False,
+        postgresql_include=["doctor_id"],
+    )
     op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("is_browser", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("token_serial", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("previous_token_serial", sa.Integer(), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_devices_user_id")
@@ -407,6 +462,12 @@ def upgrade() -> None:
         "doctor_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("gmc_number", sa.Text(), nullable=False),
+        sa.Column(
+            "is_gmc_number_verified",
+            sa.Boolean(),
+            server_default="false",
+            nullable=False,
+        ),
         sa.Column("s12_expiry_date", sa.Date(), nullable=False),
         sa.Column("expertise", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -434,6 +495,28 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_doctor_profiles_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_doctor_profiles")),
+    )
+    op.create_index(
+        op.f("ix_doctor_profiles_base_lat_base_lng"),
+        "doctor_profiles",
+        ["base_lat", "base_lng"],
+        unique=False,
+        postgresql_where=sa.text("accepts_calls_without_slot"),
+        postgresql_include=["user_id"],
+    )
+    op.create_index(
+        op.f("ix_doctor_profiles_gmc_number"),
+        "doctor_profiles",
+        ["gmc_number"],
+        unique=True,
+        postgresql_where=sa.text("is_gmc_number_verified"),
+    )
+    op.create_index(
+        op.f("ix_doctor_profiles_live_lat_live_lng"),
+        "doctor_profiles",
+        ["live_lat", "live_lng"],
+        unique=False,
+        postgresql_where=sa.text("live_lat IS NOT NULL"),
     )
     op.create_table(
         "leave_periods",
@@ -485,6 +568,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "profile_changes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("gmc_number", sa.Text(), nullable=True),
+        sa.Column("s12_expiry_date", sa.Date(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_profile_changes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profile_changes")),
+    )
+    op.create_table(
         "rate_schedules",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("effective_from", sa.Date(), nullable=False),
@@ -503,6 +598,66 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "org_id", "effective_from", name=op.f("pk_rate_schedules")
         ),
+    )
+    op.create_table(
+        "second_factors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_secret", sa.LargeBinary(), nullable=False),
+        sa.Column("last_timecode", sa.Integer(), nullable=False),
+        sa.Column("recovery_code_digests", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_second_factors_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_second_factors")),
+    )
+    op.create_table(
+        "single_use_tokens",
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "passwordReset",
+                "emailConfirmation",
+                "formSignature",
+                name="tokenpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_single_use_tokens_user_id")
+        ),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_single_use_tokens")),
+    )
+    op.create_index(
+        op.f("ix_single_use_tokens_user_id"),
+        "single_use_tokens",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "verifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column("checks", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("was_email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["users.id"], name=op.f("fk_verifications_admin_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_verifications_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verifications")),
+    )
+    op.create_index(
+        op.f("ix_verifications_user_id"), "verifications", ["user_id"], unique=False
     )
     op.create_table(
         "bookings",
@@ -745,6 +900,39 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("amhp_id", sa.Uuid(), nullable=True),
+        sa.Column("doctor_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(amhp_id IS NULL) = (doctor_id IS NULL) AND (amhp_id IS NULL) <> (assessment_id IS NULL)",
+            name=op.f("ck_conversations_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["amhp_id"], ["users.id"], name=op.f("fk_conversations_amhp_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_conversations_assessment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["users.id"], name=op.f("fk_conversations_doctor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "amhp_id", "doctor_id", name=op.f("uq_conversations_amhp_id_doctor_id")
+        ),
+        sa.UniqueConstraint(
+            "assessment_id", name=op.f("uq_conversations_assessment_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_doctor_id"), "conversations", ["doctor_id"], unique=False
+    )
+    op.create_table(
         "forms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("assessment_id", sa.Uuid(), nullable=False),
@@ -901,4 +1089,44 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_form_signatures_user_id"), "form_signatures", ["user_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_text", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence",
+            name=op.f("uq_messages_conversation_id_sequence"),
+        ),
+    )
+    op.create_table(
+        "read_markers",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_read_markers_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "conversation_id", "user_id", name=op.f("pk_read_markers")
+        ),
     )

@@ -1,3 +1,0 @@
-from tercet.core.jobs import Job
-
-JOBS: list[Job] = []
