@@ -1,1 +1,2 @@
-export {};
+export * from "./doctors";
+export * from "./postcodes";
