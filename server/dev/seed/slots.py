@@ -11,8 +11,7 @@ from tercet.postcodes.models import Postcode
 from tercet.users.models import User
 
 WEEK_COUNT = 12
-# (start time, duration in hours)
-SHIFTS = [(time(8), 9), (time(14), 9), (time(22), 12)]
+SHIFTS = [(time(8), time(17)), (time(14), time(23)), (time(22), time(8))]
 
 
 def build_rota(
@@ -24,16 +23,16 @@ def build_rota(
     """
     slots = []
     for day_offset in set(range(7)) - {(index // len(SHIFTS) + 5) % 7}:
-        start_time, hours = SHIFTS[(index + day_offset) % len(SHIFTS)]
+        start_time, end_time = SHIFTS[(index + day_offset) % len(SHIFTS)]
         recurrence_group_id = uuid4()
         for week in range(WEEK_COUNT):
             day = first_day + timedelta(weeks=week, days=day_offset)
-            start = resolve_london_time(day, start_time)
+            end_day = day if end_time > start_time else day + timedelta(days=1)
             slots.append(
                 AvailabilitySlot(
                     doctor_id=doctor.id,
-                    start=start,
-                    end=start + timedelta(hours=hours),
+                    start=resolve_london_time(day, start_time),
+                    end=resolve_london_time(end_day, end_time),
                     postcode=postcode.postcode,
                     lat=postcode.lat,
                     lng=postcode.lng,

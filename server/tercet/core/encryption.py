@@ -17,3 +17,9 @@ class Encryptor:
 
     def decrypt_text(self, ciphertext: bytes) -> str:
         return self.decrypt(ciphertext).decode()
+
+    def encrypt_optional_text(self, plaintext: str | None) -> bytes | None:
+        return self.encrypt_text(plaintext) if plaintext else None
+
+    def decrypt_optional_text(self, ciphertext: bytes | None) -> str | None:
+        return self.decrypt_text(ciphertext) if ciphertext else None
