@@ -55,3 +55,12 @@ async def has_submitted_claim(
         )
     )
     return result.scalar_one()
+
+
+async def require_claim_access(
+    transaction: Transaction, principal: Principal, claim_id: UUID
+) -> None:
+    if not await transaction.session.scalar(
+        select(exists().where(Claim.id == claim_id, build_claim_scope(principal)))
+    ):
+        raise NotFoundError("claim", claim_id)

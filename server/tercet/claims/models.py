@@ -13,6 +13,7 @@ from sqlalchemy import (
     column,
     func,
 )
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
@@ -112,7 +113,7 @@ class Claim(Base):
     payment_reference: Mapped[str | None]
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "doctor_name || ' ' || gmc_number || ' C-' || number::text"
+            "'Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-' || number::text"
             " || ' ' || coalesce(payment_reference, '')",
             persisted=True,
         )
@@ -122,6 +123,14 @@ class Claim(Base):
 
     # Reads the generated columns back in the UPDATE that changes them.
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
+
+    @hybrid_property
+    def miles(self) -> float:
+        return self.mile_tenths / 10
+
+    @miles.inplace.setter
+    def set_miles(self, miles: float) -> None:
+        self.mile_tenths = round(miles * 10)
 
 
 class ClaimEvent(Base):
