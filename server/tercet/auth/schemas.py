@@ -95,6 +95,7 @@ class SecondFactorStatus(ResponseModel):
 class SecondFactorSetup(ResponseModel):
     secret: str
     provisioning_uri: str
+    recovery_codes: list[str]
 
 
 class AuthenticatorCodeRequest(RequestModel):

@@ -1,5 +1,6 @@
 """Sets up and removes a user's second factor."""
 
+from datetime import timedelta
 from uuid import UUID
 
 import pyotp
@@ -16,6 +17,7 @@ from tercet.auth.second_factor_codes import (
     consume_authenticator_code,
     replace_recovery_codes,
 )
+from tercet.auth.throttling import RateLimit, consume_attempt
 from tercet.core.errors import ConflictError, ForbiddenError
 from tercet.core.transaction import Transaction
 from tercet.users.events import emit_user_changed, record_user_action
@@ -25,6 +27,8 @@ from tercet.users.queries import (
     lock_managed_user,
     lock_user,
 )
+
+SETUP_CODE_LIMIT = RateLimit("setup_code", 10, timedelta(minutes=5))
 
 
 def require_enabled(user: User) -> None:
@@ -53,28 +57,35 @@ async def get_status(
 async def start_setup(
     transaction: Transaction, principal: Principal, password: str
 ) -> SecondFactorSetup:
+    """Recovery codes come first, so that the factor is never enabled without them."""
     user = await require_password(transaction, principal.id, password)
     require_disabled(user)
     secret = pyotp.random_base32()
-    await transaction.session.merge(
+    second_factor = await transaction.session.merge(
         SecondFactor(
             user_id=user.id, encrypted_secret=transaction.encryptor.encrypt_text(secret)
         )
     )
     record_user_action(transaction, user, "user.secondFactorSetupStarted")
     uri = pyotp.TOTP(secret).provisioning_uri(user.email, issuer_name="Tercet")
-    return SecondFactorSetup(secret=secret, provisioning_uri=uri)
+    return SecondFactorSetup(
+        secret=secret,
+        provisioning_uri=uri,
+        recovery_codes=replace_recovery_codes(second_factor),
+    )
 
 
 async def enable_second_factor(
     transaction: Transaction, principal: Principal, code: str
-) -> RecoveryCodes:
+) -> None:
+    await consume_attempt(transaction, SETUP_CODE_LIMIT, str(principal.id))
     user = await lock_user(transaction, principal.id)
     require_disabled(user)
     second_factor = await transaction.session.get(SecondFactor, user.id)
     if not (
         second_factor and consume_authenticator_code(transaction, second_factor, code)
     ):
+        await transaction.commit()
         raise build_wrong_code_error()
     user.second_factor_enabled_at = transaction.now
     emit_user_changed(transaction, user.id)
@@ -83,7 +94,6 @@ async def enable_second_factor(
     queue_security_notice(
         transaction, user.email, "Two-step sign-in to Tercet was turned on"
     )
-    return RecoveryCodes(recovery_codes=replace_recovery_codes(second_factor))
 
 
 async def regenerate_recovery_codes(

@@ -1,1 +1,2 @@
-export {};
+export { IdleSignOut } from "./IdleSignOut";
+export { SignInForm } from "./SignInForm";

@@ -1,1 +1,1 @@
-export {};
+export { SignInCodeSheet } from "./SignInCodeSheet";

@@ -1,1 +1,2 @@
-export {};
+export * from "./profileValues";
+export * from "./schemas";

@@ -33,9 +33,9 @@ async def enable_second_factor(
     transaction: RequestTransaction,
     principal: SignedInUser,
     body: AuthenticatorCodeRequest,
-) -> RecoveryCodes:
+) -> None:
     """Finish the setup with a first code, and sign out the other devices."""
-    return await second_factors.enable_second_factor(transaction, principal, body.code)
+    await second_factors.enable_second_factor(transaction, principal, body.code)
 
 
 @router.post("/auth/second-factor/recovery-codes")

@@ -1,1 +1,6 @@
-export {};
+export * from "./application";
+export * from "./authentication";
+export * from "./credentials";
+export * from "./devices";
+export * from "./profile";
+export * from "./secondFactor";

@@ -1,0 +1,1 @@
+export { IdleSignOut } from "./IdleSignOut";

@@ -1,0 +1,16 @@
+import { Button } from "../../buttons/Button";
+import { ErrorBanner } from "../../feedback/ErrorBanner";
+
+/** The submit button of a `useValidatedForm` form, under its error. */
+export function AccountFormActions({ form, ...buttonProps }) {
+  return (
+    <>
+      <ErrorBanner error={form.submitError} />
+      <Button
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+        {...buttonProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { AccountFormActions } from "./AccountFormActions";

@@ -1,0 +1,1 @@
+export { InvalidLinkCard } from "./InvalidLinkCard";

@@ -1,0 +1,1 @@
+export { WelcomeHeader } from "./WelcomeHeader";

@@ -1,0 +1,1 @@
+export { SignInCodeSheet } from "./SignInCodeSheet";
