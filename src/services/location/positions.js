@@ -1,8 +1,5 @@
 import * as Location from "expo-location";
 
-/** The minimum interval between live location updates. The server enforces it. */
-export const LOCATION_UPDATE_INTERVAL_MS = 5 * 60 * 1000;
-
 const MAX_POSITION_AGE_MS = 60 * 1000;
 const POSITION_TIMEOUT_MS = 15 * 1000;
 

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { LOCATION_UPDATE_INTERVAL_MS } from "./positions";
-
 /** How often the schedule is checked while live updates are on. */
 export const POLL_INTERVAL_MS = 60 * 1000;
 
+// The server enforces the same interval.
+const MIN_UPDATE_INTERVAL_MS = 5 * 60 * 1000;
 // Stored, because the system can restart the app headless between two updates.
 const SCHEDULE_KEY = "tercet.liveLocationSchedule";
 // The user is signed out, or the server has no active slot with sharing on.
@@ -38,7 +38,7 @@ export async function pollSchedule({ sendUpdate, stopUpdates }) {
     await stopUpdates();
     return;
   }
-  if (Date.now() < sentAtMs + LOCATION_UPDATE_INTERVAL_MS) return;
+  if (Date.now() < sentAtMs + MIN_UPDATE_INTERVAL_MS) return;
 
   try {
     await sendUpdate();

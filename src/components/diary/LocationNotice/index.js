@@ -1,0 +1,1 @@
+export { LocationNotice } from "./LocationNotice";
