@@ -1,1 +1,6 @@
-export {};
+export * from "./AssessmentMessagesRow";
+export * from "./ConversationList";
+export * from "./ConversationPane";
+export * from "./ConversationsButton";
+export * from "./MessageComposer";
+export * from "./MessageList";

@@ -1,1 +1,2 @@
-export {};
+export * from "./ConversationCard";
+export * from "./MessageBubble";

@@ -1,1 +1,2 @@
-export {};
+export * from "./useMessages";
+export * from "./useReadMarker";

@@ -1,1 +1,2 @@
-export {};
+export * from "./ConversationsScreen";
+export * from "./MessagesScreen";

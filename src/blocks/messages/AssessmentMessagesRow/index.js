@@ -1,0 +1,1 @@
+export { AssessmentMessagesRow } from "./AssessmentMessagesRow";

@@ -1,0 +1,1 @@
+export { ConversationsButton } from "./ConversationsButton";
