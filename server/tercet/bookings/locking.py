@@ -1,5 +1,11 @@
-"""The assessment lock, which serialises every change to its bookings."""
+"""Row locks. Lock order (assessment, then doctors by id) prevents deadlocks.
 
+The assessment lock serialises every change to its bookings. The doctor lock
+serialises writes to that doctor's accepted bookings, which would otherwise wait for
+each other inside the exclusion constraint.
+"""
+
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,7 +15,7 @@ from tercet.assessments.models import Assessment
 from tercet.bookings.models import ACTIVE_STATUSES, Booking, BookingStatus
 from tercet.core.errors import ConflictError, NotFoundError
 from tercet.core.transaction import Transaction
-from tercet.users.models import Role, User
+from tercet.users.models import DoctorProfile, Role, User
 from tercet.users.principal import Principal
 
 
@@ -120,3 +126,12 @@ async def lock_booking(
         raise NotFoundError("booking", booking_id)
     locked = await load_bookings(transaction, assessment)
     return locked, next(item for item in locked.bookings if item.id == booking_id)
+
+
+async def lock_doctors(transaction: Transaction, doctor_ids: Sequence[UUID]) -> None:
+    await transaction.session.execute(
+        select(DoctorProfile.user_id)
+        .where(DoctorProfile.user_id.in_(doctor_ids))
+        .order_by(DoctorProfile.user_id)
+        .with_for_update(key_share=True)
+    )

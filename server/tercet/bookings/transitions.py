@@ -40,16 +40,8 @@ EVENT_BY_ACTION = {
 }
 
 
-def get_effective_status(
-    status: BookingStatus, expires_at: datetime, now: datetime
-) -> BookingStatus:
-    """A request is expired from `expires_at`, whether or not the job has run."""
-    is_expired = status == BookingStatus.REQUESTED and expires_at <= now
-    return BookingStatus.EXPIRED if is_expired else status
-
-
 def require_transition(booking: Booking, target: BookingStatus, now: datetime) -> None:
-    status = get_effective_status(booking.status, booking.expires_at, now)
+    status = booking.get_effective_status(now)
     if target in TRANSITIONS[status]:
         return
     is_filled = booking.cancellation_reason == CancellationReason.FILLED
@@ -68,7 +60,7 @@ def set_booking_status(
 ) -> None:
     booking.status = status
     booking.is_awaiting_confirmation = False
-    booking.encrypted_note = transaction.encryptor.encrypt_text(note) if note else None
+    booking.encrypted_note = transaction.encryptor.encrypt_optional_text(note)
     if locked.assessment.is_open:
         is_booked = bool(locked.get_bookings(BookingStatus.ACCEPTED))
         locked.assessment.status = (
