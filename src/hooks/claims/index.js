@@ -1,1 +1,2 @@
-export {};
+export * from "./useDownloadMutation";
+export * from "./useOrganisations";

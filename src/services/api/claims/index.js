@@ -1,1 +1,3 @@
-export {};
+export * from "./claims";
+export * from "./downloads";
+export * from "./organisations";

@@ -1,0 +1,3 @@
+export * from "./exportFile";
+export * from "./pickFiles";
+export * from "./storedFiles";
