@@ -1,1 +1,2 @@
-export {};
+export * from "./LiveLocationReporter";
+export * from "./LiveLocationSetting";

@@ -1,1 +1,8 @@
+export * from "./useLiveLocation";
 export * from "./useLocation";
+export * from "./useSlotMutations";
+export {
+  useAvailableNowSlot,
+  useDefaultSlotPostcode,
+  useSlotsQuery,
+} from "./useSlots";

@@ -1,1 +1,5 @@
-export {};
+export * from "./calendar";
+export * from "./entries";
+export * from "./forms";
+export * from "./recurrence";
+export * from "./slots";

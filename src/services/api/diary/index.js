@@ -1,1 +1,2 @@
-export {};
+export * from "./liveLocation";
+export * from "./slots";

@@ -1,0 +1,1 @@
+export { LiveLocationReporter } from "./LiveLocationReporter";
