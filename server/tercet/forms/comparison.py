@@ -21,3 +21,7 @@ def is_same_text(first: str, second: str) -> bool:
 
 def remove_title(name: str) -> str:
     return TITLE_PREFIX.sub("", name)
+
+
+def remove_spacing(text: str) -> str:
+    return "".join(text.split())
