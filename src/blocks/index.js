@@ -9,3 +9,4 @@ export * from "./messages";
 export * from "./notifications";
 export * from "./requests";
 export * from "./search";
+export * from "./shell";

@@ -17,5 +17,7 @@ export * from "./claims";
 export * from "./diary";
 export * from "./forms";
 export * from "./messages";
+export * from "./notifications";
 export * from "./requests";
 export * from "./search";
+export * from "./shell";

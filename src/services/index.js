@@ -1,10 +1,10 @@
 export { ApiError } from "./api/ApiError";
-export { apiClient, createHttpTransport } from "./api/client";
+export { apiClient } from "./api/client";
 export { getCurrentUser } from "./api/currentUser";
 export * from "./api/resources";
+export { createPlatformAdapters } from "./createPlatformAdapters";
 export { createServices } from "./createServices";
 export * from "./location";
 export * from "./outbox";
-export { createSocket } from "./realtime";
 export { usesRefreshCookie } from "./session/credentialStorage";
 export { createUserStorage } from "./storage/userStorage";

@@ -14,5 +14,6 @@ export * from "./claims";
 export * from "./diary";
 export * from "./forms";
 export * from "./messages";
+export * from "./notifications";
 export * from "./requests";
 export * from "./search";

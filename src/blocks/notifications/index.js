@@ -1,1 +1,1 @@
-export {};
+export { NotificationBell } from "./NotificationBell";

@@ -1,4 +1,5 @@
 export * from "./useLinks";
+export * from "./useOldestDataTime";
 export * from "./useOutbox";
 export { UserDataProvider } from "./UserDataProvider";
 export { useRealtimeEvent } from "./useRealtime";

@@ -1,5 +1,6 @@
 import { AxiosError, isAxiosError, isCancel } from "axios";
 
+const PROBLEM_MEDIA_TYPE = "application/problem+json";
 const TIMEOUT_CODES = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 const TRANSIENT_STATUSES = [0, 408, 429];
 
@@ -20,6 +21,14 @@ export class ApiError extends Error {
   }
 }
 
+/** The problem of a failed download arrives as bytes, like the file would. */
+function decodeProblem({ data, headers }) {
+  const isEncoded =
+    data instanceof ArrayBuffer &&
+    headers["content-type"] === PROBLEM_MEDIA_TYPE;
+  return isEncoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 /** Converts an axios error, dropping the request and response that it holds. */
 export function convertToApiError(error) {
   if (!isAxiosError(error) || isCancel(error)) return error;
@@ -27,9 +36,9 @@ export function convertToApiError(error) {
     const code = TIMEOUT_CODES.includes(error.code) ? "timeout" : "offline";
     return new ApiError({ code });
   }
-  const { status, data: problem } = error.response;
+  const problem = decodeProblem(error.response);
   return new ApiError({
-    status,
+    status: error.response.status,
     code: problem?.code ?? "unknown",
     fieldErrors: problem?.errors?.map(({ field, code }) => ({ field, code })),
     params: problem?.params,

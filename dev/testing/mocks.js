@@ -1,0 +1,64 @@
+// Native modules that jest-expo does not mock, or mocks without behaviour.
+import "@shopify/flash-list/jestSetup";
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+
+jest.mock(
+  "@react-native-community/netinfo",
+  () => require("./nativeModules/netInfo").netInfo
+);
+
+jest.mock("@react-native-firebase/app", () => ({ getApps: jest.fn(() => []) }));
+
+jest.mock("@react-native-firebase/crashlytics", () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+  setUserId: jest.fn(),
+}));
+
+// expo-crypto's own Web Crypto implementation, so that tests encrypt for real.
+jest.mock("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES", () =>
+  require("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web")
+);
+
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `tercet://${path}`,
+}));
+
+jest.mock(
+  "expo-secure-store",
+  () => require("./nativeModules/secureStore").secureStore
+);
+
+jest.mock("react-native-date-picker", () => "DatePicker");
+
+jest.mock(
+  "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
+  () => ({ installUIRuntimeBindings() {} })
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest")
+);
+
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Circle: "Circle",
+  Marker: "Marker",
+}));
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+
+jest.mock("react-native-share", () => ({
+  open: jest.fn(async () => ({ success: true })),
+}));

@@ -1,0 +1,35 @@
+// Packages that publish only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  "@?expo",
+  "@?react-native",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "gifted-charts-core",
+  "lucide-react-native",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const { transform } = require(`${preset}/jest-preset`);
+  return {
+    preset,
+    displayName: platform,
+    roots: ["<rootDir>/src", "<rootDir>/dev"],
+    testMatch: ["**/*.test.{js,jsx}"],
+    clearMocks: true,
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["<rootDir>/dev/testing/mocks.js"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // A cold transform cache adds its time to the first test of a file.
+  testTimeout: 120_000,
+};

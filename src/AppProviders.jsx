@@ -1,0 +1,72 @@
+import { ThemeProvider } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import * as SystemUI from "expo-system-ui";
+import { useEffect } from "react";
+import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+
+import { ToastHost } from "#components";
+import {
+  ServicesContext,
+  UserDataProvider,
+  useRefetchTriggers,
+  useSession,
+  useThemeName,
+} from "#hooks";
+import { i18n } from "#locales";
+import { fontAssets, themes } from "#styles";
+
+SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen until the fonts and the stored session have loaded. */
+function SessionProvider({ children }) {
+  const { isRestored, userId } = useSession();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+  useRefetchTriggers();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <UserDataProvider key={userId} userId={userId}>
+      {children}
+    </UserDataProvider>
+  );
+}
+
+/** Everything that a screen needs around it, apart from a navigator. */
+export function AppProviders({ services, children }) {
+  const theme = themes[useThemeName()];
+
+  useEffect(() => {
+    SystemUI.setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ThemeProvider value={theme}>
+              <StatusBar style={theme.dark ? "light" : "dark"} />
+              <ServicesContext value={services}>
+                <SessionProvider>{children}</SessionProvider>
+              </ServicesContext>
+              <ToastHost />
+            </ThemeProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,1 @@
+export { OutboxItemCard } from "./OutboxItemCard";

@@ -1,0 +1,3 @@
+export { ConnectionBanner } from "./ConnectionBanner";
+export { OfflineBanner } from "./OfflineBanner";
+export { OutboxItemCard } from "./OutboxItemCard";

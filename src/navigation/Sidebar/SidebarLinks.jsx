@@ -1,0 +1,85 @@
+import { useLinkProps } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { AppText, Avatar, Badge, Column, Icon, Touchable } from "#components";
+import { useCurrentUser } from "#hooks";
+import { radii, sizes, spacing, useColors } from "#styles";
+import { formatUserName } from "#utils";
+
+import { createOpenTabAction } from "../linking";
+import { useTabItem } from "../useTabItem";
+
+function SidebarLink({ route, isSelected, style, ...touchableProps }) {
+  const colors = useColors();
+  const linkProps = useLinkProps({
+    href: route.path,
+    action: createOpenTabAction(route.name),
+  });
+  const backgroundColor = isSelected ? colors.primaryMuted : colors.surface;
+  return (
+    <Touchable
+      aria-current={isSelected ? "page" : undefined}
+      style={[styles.link, { backgroundColor }, style]}
+      {...linkProps}
+      {...touchableProps}
+    />
+  );
+}
+
+export function TabLink({ route, isSelected }) {
+  const { icon, label, accessibleLabel, count } = useTabItem(route);
+  const color = isSelected ? "primary" : "textMuted";
+  return (
+    <SidebarLink
+      route={route}
+      isSelected={isSelected}
+      aria-label={accessibleLabel}
+    >
+      <Icon icon={icon} color={color} />
+      <AppText weight="medium" color={color} style={styles.label}>
+        {label}
+      </AppText>
+      {count > 0 && (
+        <Badge label={count} tone={isSelected ? "primary" : "neutral"} />
+      )}
+    </SidebarLink>
+  );
+}
+
+/** The Profile tab, shown as the user's name and organisation. */
+export function AccountLink({ route, isSelected }) {
+  const user = useCurrentUser();
+  const { label } = useTabItem(route);
+  const userName = formatUserName(user);
+  return (
+    <SidebarLink
+      route={route}
+      isSelected={isSelected}
+      aria-label={`${label}, ${userName}`}
+      style={styles.account}
+    >
+      <Avatar name={user.name} tone="accent" size={40} />
+      <Column gap="none" isFlexible>
+        <AppText variant="label" numberOfLines={1}>
+          {userName}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {user.organisations[0]?.name}
+        </AppText>
+      </Column>
+    </SidebarLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  label: { flex: 1 },
+  account: { marginTop: "auto", paddingVertical: spacing.sm },
+});

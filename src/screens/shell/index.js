@@ -1,0 +1,3 @@
+export { LaunchScreen } from "./LaunchScreen";
+export { NotFoundScreen } from "./NotFoundScreen";
+export { OutboxScreen } from "./OutboxScreen";
