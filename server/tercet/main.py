@@ -9,13 +9,10 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tercet.core.clock import Clock
-from tercet.core.database import create_database_engine
-from tercet.core.encryption import Encryptor
 from tercet.core.mail import Mailer
 from tercet.core.openapi import PROBLEM_RESPONSES, Application, get_operation_id
 from tercet.core.problems import register_problem_handlers
-from tercet.core.storage import FileStorage
-from tercet.core.transaction import Resources
+from tercet.core.transaction import create_resources
 from tercet.forms.wording import FormWording
 from tercet.realtime import SocketPublisher, UserNamespace, create_socket_server
 from tercet.routes import ROUTERS
@@ -47,15 +44,8 @@ def create_app(
     `allowed_origins` may call the API from a browser, in addition to PUBLIC_URL.
     """
     socket_server = create_socket_server(settings)
-    encryptor = Encryptor(settings.fernet_keys)
-    resources = Resources(
-        settings=settings,
-        clock=clock,
-        mailer=mailer,
-        engine=create_database_engine(settings.database_url),
-        encryptor=encryptor,
-        storage=FileStorage(settings.storage_directory, encryptor),
-        publisher=SocketPublisher(socket_server),
+    resources = create_resources(
+        settings, clock, mailer, SocketPublisher(socket_server)
     )
     socket_server.register_namespace(UserNamespace(resources))
 

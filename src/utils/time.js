@@ -50,6 +50,8 @@ export function formatLongDate(value) {
   return toLondonTime(value).format("D MMMM YYYY");
 }
 
+i18n.services.formatter.add("longDate", formatLongDate);
+
 /** "12 Jan", with the year if it is not the year of `now`. */
 export function formatDate(value, now = Date.now()) {
   const time = toLondonTime(value);

@@ -11,6 +11,7 @@ import structlog
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from tercet.core.clock import Clock
+from tercet.core.database import create_database_engine
 from tercet.core.encryption import Encryptor
 from tercet.core.mail import Mailer
 from tercet.core.storage import FileStorage
@@ -38,6 +39,21 @@ class Resources:
     encryptor: Encryptor
     storage: FileStorage
     publisher: EventPublisher
+
+
+def create_resources(
+    settings: Settings, clock: Clock, mailer: Mailer, publisher: EventPublisher
+) -> Resources:
+    encryptor = Encryptor(settings.fernet_keys)
+    return Resources(
+        settings=settings,
+        clock=clock,
+        mailer=mailer,
+        engine=create_database_engine(settings.database_url),
+        encryptor=encryptor,
+        storage=FileStorage(settings.storage_directory, encryptor),
+        publisher=publisher,
+    )
 
 
 class Transaction:

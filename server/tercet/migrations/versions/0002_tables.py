@@ -822,7 +822,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "doctor_name || ' ' || gmc_number || ' C-' || number::text || ' ' || coalesce(payment_reference, '')",
+                "'Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-' || number::text || ' ' || coalesce(payment_reference, '')",
                 persisted=True,
             ),
             nullable=False,
