@@ -1,0 +1,1 @@
+export { exportFormPdf } from "./exportFormPdf";
