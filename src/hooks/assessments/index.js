@@ -1,1 +1,2 @@
-export {};
+export * from "./assessmentMutations";
+export * from "./assessmentQueries";

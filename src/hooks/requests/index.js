@@ -1,1 +1,3 @@
-export {};
+export * from "./bookingMutations";
+export * from "./bookingQueries";
+export * from "./useSeenMarker";

@@ -1,1 +1,4 @@
-export {};
+export * from "./assessments";
+export * from "./deadlines";
+export * from "./formValues";
+export * from "./schemas";

@@ -1,1 +1,2 @@
-export {};
+export * from "./assessments";
+export * from "./bookings";

@@ -1,0 +1,46 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import {
+  acceptBooking,
+  cancelBooking,
+  confirmBooking,
+  declineBooking,
+} from "#services";
+
+import { assessmentKeys, bookingKeys } from "../assessments/queryKeys";
+
+/**
+ * The mutation takes `{ bookingId, ...body }`. After a success it stays pending
+ * until the lists have refetched, so that a request cannot be answered twice.
+ */
+function useBookingMutation(sendRequest) {
+  const queryClient = useQueryClient();
+  const invalidateQueries = () =>
+    queryClient.invalidateQueries({ queryKey: assessmentKeys.all });
+  return useMutation({
+    mutationFn: ({ bookingId, ...body }) => sendRequest(bookingId, body),
+    onSuccess: (booking) => {
+      queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
+      return invalidateQueries();
+    },
+    onError: () => {
+      invalidateQueries();
+    },
+  });
+}
+
+export function useAcceptBookingMutation() {
+  return useBookingMutation(acceptBooking);
+}
+
+export function useDeclineBookingMutation() {
+  return useBookingMutation(declineBooking);
+}
+
+export function useConfirmBookingMutation() {
+  return useBookingMutation(confirmBooking);
+}
+
+export function useCancelBookingMutation() {
+  return useBookingMutation(cancelBooking);
+}
