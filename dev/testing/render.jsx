@@ -11,7 +11,7 @@ import { Linking } from "react-native";
 import { App } from "../../App";
 import { AppProviders } from "../../src/AppProviders";
 import { useCurrentUser, useSession } from "../../src/hooks";
-import { createServices } from "../../src/services";
+import { createServices, storedFiles } from "../../src/services";
 import { createFakeLocationService } from "../fakes/fakeLocationService";
 import { createTestServer, createTokens } from "./testServer";
 
@@ -28,6 +28,7 @@ async function createTestServices(server, adapters) {
     transport: server.transport,
     socket: server.socket,
     location: createFakeLocationService(),
+    storedFiles,
     ...adapters,
   });
   const accessToken = await services.session.getAccessToken();

@@ -2,20 +2,14 @@ import { NavigationContainer, useTheme } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConnectionBanner, NotificationBell, OfflineBanner } from "#blocks";
 import { ScreenSlotsContext } from "#components";
 import { joinDetails } from "#utils";
 
 import { getAudience, ROLES } from "./audiences";
 import { getRouteTable } from "./routes";
+import { getScreenSlots } from "./screenSlots";
 import { StackNavigator } from "./StackNavigator";
 import { useLinkHandling } from "./useLinkHandling";
-
-const VISITOR_SLOTS = { banner: <OfflineBanner /> };
-const MEMBER_SLOTS = {
-  banner: <ConnectionBanner />,
-  tabActions: <NotificationBell />,
-};
 
 /** The navigation container of one audience. `user` is unset when signed out. */
 export function AudienceNavigator({ user }) {
@@ -34,7 +28,7 @@ export function AudienceNavigator({ user }) {
       documentTitle={{ formatter: formatTitle }}
       {...containerProps}
     >
-      <ScreenSlotsContext value={isMember ? MEMBER_SLOTS : VISITOR_SLOTS}>
+      <ScreenSlotsContext value={getScreenSlots(audience)}>
         <StackNavigator {...routeTable} />
       </ScreenSlotsContext>
     </NavigationContainer>

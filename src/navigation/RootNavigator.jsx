@@ -1,3 +1,4 @@
+import { IdleSignOut, LiveLocationReporter } from "#blocks";
 import { useCurrentUserQuery, useSession } from "#hooks";
 import { LaunchScreen } from "#screens";
 
@@ -8,7 +9,17 @@ import { getAudience } from "./audiences";
 export function RootNavigator() {
   const { userId } = useSession();
   const { data: user, error, refetch } = useCurrentUserQuery();
+  const audience = getAudience(user);
 
-  if (userId && !user) return <LaunchScreen error={error} onRetry={refetch} />;
-  return <AudienceNavigator key={getAudience(user)} user={user} />;
+  return (
+    <>
+      {userId && !user ? (
+        <LaunchScreen error={error} onRetry={refetch} />
+      ) : (
+        <AudienceNavigator key={audience} user={user} />
+      )}
+      {audience === "doctor" && <LiveLocationReporter />}
+      <IdleSignOut />
+    </>
+  );
 }

@@ -82,7 +82,9 @@ async def test_mark_all_read_leaves_other_users_unread(
     assert await fetch_unread_count(create_client(amhp)) == 1
 
 
-async def test_mark_all_read_emits_an_event(client, doctor, publisher):
+async def test_mark_all_read_emits_an_event(session, client, doctor, publisher):
+    await create_notification(session, doctor)
+
     await client.post("/notifications/mark-read")
 
     assert publisher.get_payloads("notification:read", doctor) == [{}]

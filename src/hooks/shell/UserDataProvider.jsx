@@ -6,7 +6,7 @@ import { apiClient, createOutbox, createUserStorage } from "#services";
 
 import { createQueryClient } from "./queryClient";
 import { createPersistOptions } from "./queryPersistence";
-import { useRealtimeInvalidation } from "./useRealtime";
+import { useRealtimeEvent, useRealtimeInvalidation } from "./useRealtime";
 import { useServices } from "./useServices";
 
 const UserDataContext = createContext(null);
@@ -36,6 +36,7 @@ function SignedInDataProvider({ userId, queryClient, children }) {
     createUserData(userId, queryClient, services)
   );
   useEffect(() => userData.outbox.start(), [userData]);
+  useRealtimeEvent("connect", userData.outbox.replay);
   useRealtimeInvalidation(queryClient);
 
   return (

@@ -1,15 +1,24 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
+const REFUSED_STATUSES = [403, 404];
 
 function shouldRetryQuery(failureCount, error) {
   return error.status >= 500 && failureCount < MAX_RETRY_COUNT;
 }
 
+/** Data that the user may no longer read must leave the screen and the storage. */
+function dropRefusedData(error, query) {
+  if (REFUSED_STATUSES.includes(error.status)) {
+    query.setState({ data: undefined, dataUpdatedAt: 0 });
+  }
+}
+
 export function createQueryClient() {
   // With networkMode "always", an offline request fails instead of pausing.
   return new QueryClient({
+    queryCache: new QueryCache({ onError: dropRefusedData }),
     defaultOptions: {
       queries: {
         networkMode: "always",

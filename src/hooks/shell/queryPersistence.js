@@ -3,8 +3,13 @@ import { removeOldestQuery } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { DAY_MS } from "#utils";
+
 // The lifetime of a refresh token.
-const MAX_AGE_MS = 30 * 24 * 60 * 60_000;
+const MAX_AGE_MS = 30 * DAY_MS;
+const MAX_PAGE_COUNT = 4;
+// Android cannot read an AsyncStorage value over 2 MB, and base64 adds a third.
+const MAX_CACHE_LENGTH = 1_000_000;
 
 function shouldPersistQuery({ meta, state }) {
   const isPermitted =
@@ -13,10 +18,19 @@ function shouldPersistQuery({ meta, state }) {
   return isPermitted && Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
 }
 
+function truncatePages(data) {
+  if (!data?.pageParams) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
 /** A failed refetch keeps the query's data, so only that data is stored. */
-function omitQueryError(query) {
+function createStoredQuery(query) {
   const state = {
     ...query.state,
+    data: truncatePages(query.state.data),
     status: "success",
     error: null,
     fetchFailureReason: null,
@@ -26,8 +40,19 @@ function omitQueryError(query) {
   return { ...query, state };
 }
 
+/** Stores the newest queries that fit within MAX_CACHE_LENGTH. */
 function serializeCache({ clientState, ...cache }) {
-  const queries = clientState.queries.map(omitQueryError);
+  const candidates = clientState.queries
+    .map(createStoredQuery)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const queries = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
+    remainingLength -= length;
+    queries.push(query);
+  }
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 

@@ -10,6 +10,7 @@
  * @property {string} [subtitle]
  * @property {unknown[][]} queryKeys The queries to refetch after the write.
  * @property {{name: string, params?: object}} [editRoute] Opened by "Edit".
+ * @property {string} [replacesItemId] The failed item that this write corrects.
  *
  * @typedef {OutboxWrite & {
  *   id: string,

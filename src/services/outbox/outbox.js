@@ -16,6 +16,12 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 // How long a form waits for the server's answer before it reports "queued".
 const SUBMIT_TIMEOUT_MS = 5000;
 
+function isRefusal(error) {
+  return (
+    error instanceof ApiError && !error.isTransient && error.status !== 401
+  );
+}
+
 /**
  * Creates one user's queue of writes. `docs/offline.md` has its rules.
  *
@@ -68,20 +74,7 @@ export function createOutbox({
     await Promise.allSettled(files.map((file) => storedFiles.deleteFile(file)));
   }
 
-  async function syncItem(item) {
-    let response;
-    try {
-      response = await sendItem(item);
-    } catch (error) {
-      const isRefusal =
-        error instanceof ApiError && !error.isTransient && error.status !== 401;
-      if (!isRefusal) throw error;
-      await queue.updateItem(item.id, {
-        status: "failed",
-        error: { ...error },
-      });
-      return { error };
-    }
+  async function handleSuccess(item, response) {
     for (const [recordId, version] of getRecordVersions(response)) {
       versionByRecordId.set(recordId ?? item.records[0].id, version);
     }
@@ -90,13 +83,46 @@ export function createOutbox({
     return { isQueued: false, response };
   }
 
+  async function handleRefusal(item, error) {
+    // A form that still awaits its new write keeps the input and shows the error.
+    if (resolverByItemId.has(item.id) && !item.replacesItemId) {
+      await removeItems([item]);
+    } else {
+      await queue.updateItem(item.id, {
+        status: "failed",
+        error: { ...error },
+      });
+    }
+    return { error };
+  }
+
+  async function syncItem(item) {
+    let outcome;
+    try {
+      outcome = handleSuccess(item, await sendItem(item));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      outcome = handleRefusal(item, error);
+    }
+    resolverByItemId.get(item.id)?.(outcome);
+    await outcome;
+  }
+
+  async function loadNextItem() {
+    const knownItems = queue.store.getState().items;
+    const items = await queue.loadItems();
+    const isSentByAnotherTab = ({ id }) =>
+      !items.some((item) => item.id === id);
+    await Promise.all(knownItems.filter(isSentByAnotherTab).map(onItemSynced));
+    return findNextItem(items);
+  }
+
   async function syncItems() {
-    let item = findNextItem(await queue.loadItems());
+    let item = await loadNextItem();
     while (item && isStarted && !connectivity.getState().isOffline) {
-      const outcome = await syncItem(item);
-      resolverByItemId.get(item.id)?.(outcome);
+      await syncItem(item);
       retryTimer.reset();
-      item = findNextItem(await queue.loadItems());
+      item = await loadNextItem();
     }
   }
 
@@ -143,11 +169,10 @@ export function createOutbox({
      * Stores a write, then tries to send it. An immediate refusal rejects and
      * queues nothing, so that the form can show the error beside its field.
      *
-     * @param {import("./items").OutboxWrite & {replacesItemId?: string}} write
-     *   `replacesItemId` names the failed item that this write corrects.
+     * @param {import("./items").OutboxWrite} write
      * @returns {Promise<{isQueued: boolean, response?: unknown}>}
      */
-    async submit({ replacesItemId, ...write }) {
+    async submit(write) {
       const item = {
         ...rebaseItem(write, versionByRecordId),
         id: uuid.v4(),
@@ -155,16 +180,15 @@ export function createOutbox({
         createdAt: new Date().toISOString(),
       };
       const isReplaced = ({ id, status }) =>
-        id === replacesItemId && status === "failed";
+        id === write.replacesItemId && status === "failed";
       await queue.updateItems((items) =>
         items.some(isReplaced)
           ? items.map((other) => (isReplaced(other) ? item : other))
           : [...items, item]
       );
       const { error, ...result } = await waitForOutcome(item.id);
-      if (!error) return result;
-      if (!replacesItemId) await removeItems([item]);
-      throw error;
+      if (error) throw error;
+      return result;
     },
 
     async retryItem(itemId) {
