@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, UuidPrimaryKey
@@ -11,9 +11,13 @@ from tercet.core.database import Base, UuidPrimaryKey
 class AuditEntry(Base):
     __tablename__ = "audit_entries"
     __table_args__ = (
-        Index(None, "actor_id", "at"),
-        Index(None, "org_id", "at"),
-        Index(None, "entity_id", "at"),
+        Index(None, "actor_id", "at", "sequence_number"),
+        Index(None, "org_id", "at", "sequence_number"),
+        Index(None, "org_id", "entity", "at"),
+        Index(None, "entity_id"),
+        Index(
+            None, "assessment_id", postgresql_where=text("assessment_id IS NOT NULL")
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -28,3 +32,5 @@ class AuditEntry(Base):
     assessment_id: Mapped[UUID | None]
     details: Mapped[dict[str, Any]]
     at: Mapped[datetime]
+    # Orders the entries of one transaction, which share `at`.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
