@@ -91,7 +91,7 @@ async def record_assessment_change(
         assessment.id,
         org_id=assessment.org_id,
         assessment_id=assessment.id,
-        details={"reference": assessment.reference, **(details or {})},
+        details=details,
     )
     emit_assessment_change(transaction, locked)
     return await get_assessment(transaction, principal, assessment.id)

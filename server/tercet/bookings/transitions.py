@@ -92,10 +92,7 @@ def record_booking_change(
         booking.id,
         org_id=assessment.org_id,
         assessment_id=assessment.id,
-        details={
-            "reference": assessment.reference,
-            "doctorName": locked.doctors[booking.doctor_id].name,
-        },
+        details={"doctorName": locked.doctors[booking.doctor_id].name},
     )
     transaction.emit_event(
         EVENT_BY_ACTION.get(action, "booking:changed"),
