@@ -1,1 +1,4 @@
-export {};
+export * from "./MemberBadges";
+export * from "./MemberIdentity";
+export * from "./MemberProfile";
+export * from "./SearchableScreen";

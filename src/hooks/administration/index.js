@@ -1,1 +1,3 @@
-export {};
+export * from "./useAuditEntries";
+export * from "./useMembers";
+export * from "./useReports";

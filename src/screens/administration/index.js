@@ -1,1 +1,3 @@
-export {};
+export * from "./MemberScreen";
+export * from "./MembersScreen";
+export * from "./PrivacyScreen";

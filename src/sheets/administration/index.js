@@ -1,1 +1,5 @@
-export {};
+export * from "./AddMemberSheet";
+export * from "./CloseAccountSheet";
+export * from "./MemberConfirmSheet";
+export * from "./MemberReasonSheet";
+export * from "./VerifyMemberSheet";

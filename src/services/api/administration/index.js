@@ -1,1 +1,4 @@
-export {};
+export * from "./auditEntries";
+export * from "./invitations";
+export * from "./members";
+export * from "./reports";

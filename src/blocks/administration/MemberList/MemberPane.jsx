@@ -1,0 +1,45 @@
+import UserRound from "lucide-react-native/icons/user-round";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { Card, EmptyState, MemberProfile, QueryView } from "#components";
+import { useMemberQuery } from "#hooks";
+import { spacing } from "#styles";
+
+import { MemberActions } from "../MemberActions";
+import { MemberReviewButtons } from "../MemberReviewButtons";
+
+export function MemberPane({ userId }) {
+  const { t } = useTranslation("administration");
+  return (
+    <Card role="region" aria-label={t("member.title")} style={styles.card}>
+      {userId ? (
+        <SelectedMember key={userId} userId={userId} />
+      ) : (
+        <EmptyState icon={UserRound} tone="neutral" title={t("members.noSelection")} />
+      )}
+    </Card>
+  );
+}
+
+function SelectedMember({ userId }) {
+  const query = useMemberQuery(userId);
+  return (
+    <QueryView query={query} skeletonCount={1}>
+      {(member) => (
+        <>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <MemberProfile member={member} />
+            <MemberActions member={member} />
+          </ScrollView>
+          {Boolean(member.reviewRequestedAt) && <MemberReviewButtons member={member} />}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: "space-between", gap: spacing.lg },
+});

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText, DataTable, MemberBadges, SplitView } from "#components";
+import { formatAge, formatUserName, getPageItems } from "#utils";
+
+import { MemberPane } from "./MemberPane";
+
+const PANE_WIDTH = 360;
+
+function renderNameCell(member) {
+  return (
+    <>
+      <AppText variant="label" numberOfLines={2}>
+        {formatUserName(member)}
+      </AppText>
+      {Boolean(member.email) && (
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {member.email}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** Members beside the selected one's detail. After a review, the next one opens. */
+export function MemberTable({ query, isPendingList, toolbar, empty }) {
+  const { t } = useTranslation("administration");
+  const [pressedId, setPressedId] = useState(null);
+  const members = getPageItems(query.data);
+  const selectedId = (members.find(({ id }) => id === pressedId) ?? members[0])?.id;
+  const columns = [
+    { key: "name", flex: 3, renderCell: renderNameCell },
+    { key: "role", width: 56, renderCell: ({ role }) => t(`roles.${role}`) },
+    {
+      key: "status",
+      flex: 3,
+      renderCell: (member) => <MemberBadges member={member} />,
+    },
+    isPendingList
+      ? {
+          key: "requested",
+          flex: 1.2,
+          renderCell: (member) => formatAge(member.reviewRequestedAt),
+        }
+      : { key: "gmcNumber", flex: 1.2, renderCell: (member) => member.gmcNumber },
+  ].map((column) => ({ ...column, title: t(`members.columns.${column.key}`) }));
+
+  return (
+    <SplitView
+      detailWidth={PANE_WIDTH}
+      list={
+        <DataTable
+          label={t("members.title")}
+          columns={columns}
+          query={query}
+          toolbar={toolbar}
+          empty={empty}
+          selectedId={selectedId}
+          onRowPress={(member) => setPressedId(member.id)}
+        />
+      }
+      detail={<MemberPane userId={selectedId} />}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  AppText,
+  Button,
+  ErrorBanner,
+  SegmentedControl,
+  Sheet,
+  showToast,
+  TextField,
+} from "#components";
+import {
+  useAddMemberMutation,
+  useCreateInvitationMutation,
+  useValidatedForm,
+} from "#hooks";
+import { newMemberSchema } from "#utils";
+
+/**
+ * Adds a verified user to the "active" group, or an admin to the "invited" one.
+ *
+ * @param {object} props
+ * @param {(group: "active" | "invited") => void} props.onAdded
+ */
+export function AddMemberSheet({ initialGroup, onAdded, onClose }) {
+  const { t } = useTranslation("administration", { keyPrefix: "addMember" });
+  const [group, setGroup] = useState(initialGroup);
+  const mutationByGroup = {
+    active: useAddMemberMutation(),
+    invited: useCreateInvitationMutation(),
+  };
+  const form = useValidatedForm({
+    schema: newMemberSchema,
+    defaultValues: { email: "" },
+    onSubmit: async (values) => {
+      await mutationByGroup[group].mutateAsync(values);
+      showToast(t(`${group}.done`), "success");
+      onAdded(group);
+      onClose();
+    },
+  });
+
+  function handleGroupChange(nextGroup) {
+    setGroup(nextGroup);
+    form.clearErrors();
+  }
+
+  return (
+    <Sheet
+      title={t("title")}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={form.submitError} />
+          <Button
+            label={t(`${group}.confirm`)}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <SegmentedControl
+        label={t("role")}
+        options={Object.keys(mutationByGroup).map((value) => ({
+          value,
+          label: t(`${value}.label`),
+        }))}
+        value={group}
+        onChange={handleGroupChange}
+        isStretched
+      />
+      <AppText variant="secondary" color="textMuted">
+        {t(`${group}.description`)}
+      </AppText>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t("email")}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+    </Sheet>
+  );
+}
