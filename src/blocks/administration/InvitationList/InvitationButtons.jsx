@@ -17,7 +17,7 @@ export function InvitationButtons({ invitation: { id, email } }) {
   async function resendInvitation() {
     try {
       await createMutation.mutateAsync({ email });
-      showToast(t("resent"), "success");
+      showToast(t("resent"));
     } catch (error) {
       showToast(getErrorMessage(error), "danger");
     }
@@ -25,7 +25,13 @@ export function InvitationButtons({ invitation: { id, email } }) {
 
   return (
     <Row>
-      <Button isCompact isFlexible variant="dangerOutline" label={t("revoke")} onPress={revokeSheet.open} />
+      <Button
+        isCompact
+        isFlexible
+        variant="dangerOutline"
+        label={t("revoke")}
+        onPress={revokeSheet.open}
+      />
       <Button
         isCompact
         isFlexible

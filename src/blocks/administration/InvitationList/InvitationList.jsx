@@ -17,7 +17,11 @@ import { formatDayAndTime } from "#utils";
 import { InvitationButtons } from "./InvitationButtons";
 
 const COLUMNS = [
-  { key: "email", flex: 2, renderCell: ({ email }) => <AppText variant="label">{email}</AppText> },
+  {
+    key: "email",
+    flex: 2,
+    renderCell: ({ email }) => <AppText variant="label">{email}</AppText>,
+  },
   { key: "createdAt", renderCell: (item) => formatDayAndTime(item.createdAt) },
   { key: "expiresAt", renderCell: (item) => formatDayAndTime(item.expiresAt) },
   {
@@ -33,7 +37,11 @@ export function InvitationList({ toolbar, onInvite }) {
   const isWideLayout = useIsWideLayout();
   const query = useInvitationsQuery();
   const empty = (
-    <EmptyState icon={MailPlus} title={t("emptyTitle")} description={t("emptyDescription")}>
+    <EmptyState
+      icon={MailPlus}
+      title={t("emptyTitle")}
+      description={t("emptyDescription")}
+    >
       <Button variant="tonal" label={t("invite")} onPress={onInvite} />
     </EmptyState>
   );
@@ -42,7 +50,10 @@ export function InvitationList({ toolbar, onInvite }) {
     return (
       <DataTable
         label={t("title")}
-        columns={COLUMNS.map((column) => ({ ...column, title: t(`columns.${column.key}`) }))}
+        columns={COLUMNS.map((column) => ({
+          ...column,
+          title: t(`columns.${column.key}`),
+        }))}
         query={query}
         toolbar={toolbar}
         empty={empty}

@@ -41,7 +41,9 @@ export function MemberList({ group, search, toolbar }) {
       header={toolbar}
       empty={empty}
       renderItem={(member) => (
-        <Card onPress={() => navigation.navigate("Member", { userId: member.id })}>
+        <Card
+          onPress={() => navigation.navigate("Member", { userId: member.id })}
+        >
           <MemberIdentity
             member={member}
             detail={

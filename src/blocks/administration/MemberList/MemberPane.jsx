@@ -16,7 +16,11 @@ export function MemberPane({ userId }) {
       {userId ? (
         <SelectedMember key={userId} userId={userId} />
       ) : (
-        <EmptyState icon={UserRound} tone="neutral" title={t("members.noSelection")} />
+        <EmptyState
+          icon={UserRound}
+          tone="neutral"
+          title={t("members.noSelection")}
+        />
       )}
     </Card>
   );
@@ -32,7 +36,9 @@ function SelectedMember({ userId }) {
             <MemberProfile member={member} />
             <MemberActions member={member} />
           </ScrollView>
-          {Boolean(member.reviewRequestedAt) && <MemberReviewButtons member={member} />}
+          {Boolean(member.reviewRequestedAt) && (
+            <MemberReviewButtons member={member} />
+          )}
         </>
       )}
     </QueryView>

@@ -28,7 +28,8 @@ export function MemberTable({ query, isPendingList, toolbar, empty }) {
   const { t } = useTranslation("administration");
   const [pressedId, setPressedId] = useState(null);
   const members = getPageItems(query.data);
-  const selectedId = (members.find(({ id }) => id === pressedId) ?? members[0])?.id;
+  const selectedId = (members.find(({ id }) => id === pressedId) ?? members[0])
+    ?.id;
   const columns = [
     { key: "name", flex: 3, renderCell: renderNameCell },
     { key: "role", width: 56, renderCell: ({ role }) => t(`roles.${role}`) },
@@ -43,7 +44,11 @@ export function MemberTable({ query, isPendingList, toolbar, empty }) {
           flex: 1.2,
           renderCell: (member) => formatAge(member.reviewRequestedAt),
         }
-      : { key: "gmcNumber", flex: 1.2, renderCell: (member) => member.gmcNumber },
+      : {
+          key: "gmcNumber",
+          flex: 1.2,
+          renderCell: (member) => member.gmcNumber,
+        },
   ].map((column) => ({ ...column, title: t(`members.columns.${column.key}`) }));
 
   return (

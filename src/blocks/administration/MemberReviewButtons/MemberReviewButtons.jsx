@@ -17,9 +17,17 @@ export function MemberReviewButtons({ member }) {
         label={t("reject.action")}
         onPress={rejectSheet.open}
       />
-      <Button isFlexible label={t("verify.action")} onPress={verifySheet.open} />
+      <Button
+        isFlexible
+        label={t("verify.action")}
+        onPress={verifySheet.open}
+      />
       {rejectSheet.isOpen && (
-        <MemberReasonSheet action="reject" member={member} onClose={rejectSheet.close} />
+        <MemberReasonSheet
+          action="reject"
+          member={member}
+          onClose={rejectSheet.close}
+        />
       )}
       {verifySheet.isOpen && (
         <VerifyMemberSheet member={member} onClose={verifySheet.close} />

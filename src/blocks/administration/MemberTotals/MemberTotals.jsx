@@ -4,7 +4,9 @@ import { Row, StatCard } from "#components";
 import { useMemberTotalsQuery } from "#hooks";
 
 export function MemberTotals() {
-  const { t } = useTranslation("administration", { keyPrefix: "members.totals" });
+  const { t } = useTranslation("administration", {
+    keyPrefix: "members.totals",
+  });
   const { data: totals } = useMemberTotalsQuery();
   if (!totals) return null;
   return (

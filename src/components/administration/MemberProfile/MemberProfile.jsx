@@ -29,7 +29,11 @@ export function MemberProfile({ member }) {
       <MemberIdentity member={member} headingLevel={2} />
       {member.pendingChange && <PendingChangeBanner member={member} />}
       {Boolean(member.statusReason) && (
-        <Banner tone="danger" title={t("reason")} message={member.statusReason} />
+        <Banner
+          tone="danger"
+          title={t("reason")}
+          message={member.statusReason}
+        />
       )}
       <Divider />
       {Object.entries(valueByField)
@@ -38,7 +42,11 @@ export function MemberProfile({ member }) {
           <DetailRow key={field} label={t(`fields.${field}`)} value={value} />
         ))}
       {Boolean(member.email) && !member.isEmailConfirmed && (
-        <Banner tone="warning" icon={MailWarning} message={t("unconfirmedEmail")} />
+        <Banner
+          tone="warning"
+          icon={MailWarning}
+          message={t("unconfirmedEmail")}
+        />
       )}
       {member.verifications.map((verification) => (
         <VerificationRecord key={verification.id} verification={verification} />

@@ -21,6 +21,10 @@ export function PendingChangeBanner({ member }) {
       })
     );
   return (
-    <Banner tone="primary" title={t("changes.title")} message={lines.join("\n")} />
+    <Banner
+      tone="primary"
+      title={t("changes.title")}
+      message={lines.join("\n")}
+    />
   );
 }

@@ -11,7 +11,11 @@ export function MemberScreen({ navigation, route }) {
     <Screen
       title={t("member.title")}
       onRefresh={query.refetch}
-      footer={query.data?.reviewRequestedAt && <MemberReviewButtons member={query.data} />}
+      footer={
+        query.data?.reviewRequestedAt && (
+          <MemberReviewButtons member={query.data} />
+        )
+      }
     >
       <QueryView query={query}>
         {(member) => (
@@ -19,7 +23,10 @@ export function MemberScreen({ navigation, route }) {
             <Card>
               <MemberProfile member={member} />
             </Card>
-            <MemberActions member={member} onRemoved={() => navigation.navigate("Members")} />
+            <MemberActions
+              member={member}
+              onRemoved={() => navigation.navigate("Members")}
+            />
           </>
         )}
       </QueryView>

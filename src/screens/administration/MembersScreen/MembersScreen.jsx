@@ -33,7 +33,11 @@ export function MembersScreen() {
   return (
     <SearchableScreen
       title={t("title")}
-      search={{ label: t("search"), value: searchText, onChange: setSearchText }}
+      search={{
+        label: t("search"),
+        value: searchText,
+        onChange: setSearchText,
+      }}
       action={{ icon: UserPlus, label: t("add"), onPress: addSheet.open }}
     >
       {isWideLayout && <MemberTotals />}

@@ -42,7 +42,9 @@ export function PrivacyScreen() {
               {t(`privacy.topics.${topic}.title`)}
             </AppText>
           </Row>
-          <AppText variant="secondary">{t(`privacy.topics.${topic}.data`)}</AppText>
+          <AppText variant="secondary">
+            {t(`privacy.topics.${topic}.data`)}
+          </AppText>
           <AppText variant="secondary" color="textMuted">
             {t(`privacy.topics.${topic}.access`)}
           </AppText>
@@ -53,9 +55,15 @@ export function PrivacyScreen() {
         <AppText variant="secondary">
           {t("closure.erased")} {t("closure.retained")}
         </AppText>
-        <Button variant="dangerOutline" label={t("closure.action")} onPress={closureSheet.open} />
+        <Button
+          variant="dangerOutline"
+          label={t("closure.action")}
+          onPress={closureSheet.open}
+        />
       </Card>
-      {closureSheet.isOpen && <CloseAccountSheet onClose={closureSheet.close} />}
+      {closureSheet.isOpen && (
+        <CloseAccountSheet onClose={closureSheet.close} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function AddMemberSheet({ initialGroup, onAdded, onClose }) {
     defaultValues: { email: "" },
     onSubmit: async (values) => {
       await mutationByGroup[group].mutateAsync(values);
-      showToast(t(`${group}.done`), "success");
+      showToast(t(`${group}.done`));
       onAdded(group);
       onClose();
     },

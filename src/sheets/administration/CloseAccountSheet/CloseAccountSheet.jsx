@@ -50,13 +50,17 @@ export function CloseAccountSheet({ onClose }) {
       }
     >
       <Column gap="sm">
-        <IconText icon={Eraser} variant="secondary">{t("erased")}</IconText>
+        <IconText icon={Eraser} variant="secondary">
+          {t("erased")}
+        </IconText>
         {role !== "admin" && (
           <IconText icon={CalendarX} variant="secondary">
             {t("cancelled", { context: role })}
           </IconText>
         )}
-        <IconText icon={Archive} variant="secondary">{t("retained")}</IconText>
+        <IconText icon={Archive} variant="secondary">
+          {t("retained")}
+        </IconText>
       </Column>
       <PasswordField
         control={form.control}

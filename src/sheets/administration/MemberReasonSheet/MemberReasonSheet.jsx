@@ -30,7 +30,10 @@ export function MemberReasonSheet({ action, member, onClose }) {
       ...(isRejection && { version: member.version }),
     },
     onSubmit: async (values) => {
-      await mutationByAction[action].mutateAsync({ userId: member.id, ...values });
+      await mutationByAction[action].mutateAsync({
+        userId: member.id,
+        ...values,
+      });
       showToast(t(`${action}.done`, wording));
       onClose();
     },

@@ -37,15 +37,17 @@ export function VerifyMemberSheet({ member, onClose }) {
     defaultValues: { version: member.version, checks: [], note: "" },
     onSubmit: async (values) => {
       await mutation.mutateAsync({ userId: member.id, ...values });
-      showToast(t("verify.done", wording), "success");
+      showToast(t("verify.done", wording));
       onClose();
     },
   });
-  const checkOptions = VERIFICATION_CHECKS_BY_ROLE[member.role].map((check) => ({
-    value: check,
-    label: t(`verify.checks.${check}.label`),
-    description: t(`verify.checks.${check}.description`, wording),
-  }));
+  const checkOptions = VERIFICATION_CHECKS_BY_ROLE[member.role].map(
+    (check) => ({
+      value: check,
+      label: t(`verify.checks.${check}.label`),
+      description: t(`verify.checks.${check}.description`, wording),
+    })
+  );
 
   return (
     <Sheet
@@ -65,9 +67,17 @@ export function VerifyMemberSheet({ member, onClose }) {
       }
     >
       {member.isEmailConfirmed ? (
-        <Banner tone="success" icon={MailCheck} message={t("member.confirmedEmail")} />
+        <Banner
+          tone="success"
+          icon={MailCheck}
+          message={t("member.confirmedEmail")}
+        />
       ) : (
-        <Banner tone="warning" icon={MailWarning} message={t("member.unconfirmedEmail")} />
+        <Banner
+          tone="warning"
+          icon={MailWarning}
+          message={t("member.unconfirmedEmail")}
+        />
       )}
       <OptionListField
         control={form.control}
