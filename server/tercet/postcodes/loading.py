@@ -86,7 +86,7 @@ def replace_rows(connection: Connection) -> None:
 @contextmanager
 def defer_indexes(connection: Connection, table: Table) -> Iterator[None]:
     """Drop the indexes of `table`, and build them once when the block ends."""
-    connection.execute(DropConstraint(table.primary_key, isolate_from_table=False))
+    connection.execute(DropConstraint(table.primary_key))
     for index in table.indexes:
         index.drop(connection)
     yield

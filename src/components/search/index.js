@@ -1,1 +1,4 @@
-export {};
+export * from "./DoctorCard";
+export * from "./DoctorSummary";
+export * from "./MapPins";
+export * from "./SelectableDoctorCard";

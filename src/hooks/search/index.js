@@ -1,1 +1,4 @@
+export * from "./doctorQueries";
 export * from "./postcodeQueries";
+export * from "./useDoctorSelection";
+export * from "./useModuleQuery";

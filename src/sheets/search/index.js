@@ -1,1 +1,4 @@
-export {};
+export * from "./PostcodeField";
+export * from "./SearchFiltersSheet";
+export * from "./SearchRadiusSheet";
+export * from "./SearchTimeSheet";

@@ -1,1 +1,3 @@
-export {};
+export * from "./criteria";
+export * from "./doctors";
+export * from "./map";

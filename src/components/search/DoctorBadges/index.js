@@ -1,0 +1,1 @@
+export { DoctorBadges } from "./DoctorBadges";

@@ -1,0 +1,1 @@
+export { DoctorSummary } from "./DoctorSummary";

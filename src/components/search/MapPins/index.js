@@ -1,0 +1,1 @@
+export { DoctorPin, OriginPin } from "./MapPins";

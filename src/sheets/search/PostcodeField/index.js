@@ -1,0 +1,1 @@
+export { PostcodeField, PostcodeInput } from "./PostcodeField";

@@ -1,0 +1,1 @@
+export { SearchFiltersSheet } from "./SearchFiltersSheet";

@@ -1,0 +1,1 @@
+export { SearchRadiusSheet } from "./SearchRadiusSheet";

@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+
+import { Button, Chip, DateField, Row, Sheet, TimeField } from "#components";
+import { useNow, useValidatedForm } from "#hooks";
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  formatTime,
+  searchTimeSchema,
+  toDateString,
+  toInstant,
+} from "#utils";
+
+const PRESET_HOUR_COUNTS = [1, 2, 4];
+const PRESET_STEP_MS = 5 * MINUTE_MS;
+
+export function SearchTimeSheet({ criteria, onApply, onClose }) {
+  const { t } = useTranslation("search");
+  const now = useNow();
+  const scheduledAt = criteria.scheduledAt ?? now;
+  const form = useValidatedForm({
+    schema: searchTimeSchema,
+    defaultValues: {
+      date: toDateString(scheduledAt),
+      time: formatTime(scheduledAt),
+    },
+    onSubmit: ({ date, time }) => {
+      const isNow = date === toDateString(now) && time === formatTime(now);
+      onApply({ scheduledAt: isNow ? null : toInstant(date, time) });
+    },
+  });
+
+  function applyPreset(hourCount) {
+    const stepCount = Math.round((now + hourCount * HOUR_MS) / PRESET_STEP_MS);
+    onApply({
+      scheduledAt: new Date(stepCount * PRESET_STEP_MS).toISOString(),
+    });
+  }
+
+  return (
+    <Sheet
+      title={t("when.title")}
+      onClose={onClose}
+      footer={<Button label={t("showDoctors")} onPress={form.submit} />}
+    >
+      <Row canWrap>
+        <Chip
+          label={t("when.now")}
+          isSelected={!criteria.scheduledAt}
+          onPress={() => onApply({ scheduledAt: null })}
+        />
+        {PRESET_HOUR_COUNTS.map((count) => (
+          <Chip
+            key={count}
+            label={t("when.inHours", { count })}
+            onPress={() => applyPreset(count)}
+          />
+        ))}
+      </Row>
+      <DateField control={form.control} name="date" label={t("when.date")} />
+      <TimeField control={form.control} name="time" label={t("when.time")} />
+    </Sheet>
+  );
+}

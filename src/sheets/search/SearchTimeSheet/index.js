@@ -1,0 +1,1 @@
+export { SearchTimeSheet } from "./SearchTimeSheet";
