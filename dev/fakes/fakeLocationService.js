@@ -27,8 +27,8 @@ export function createFakeLocationService({
       if (!position) throw new Error("No position is available");
       return position;
     },
-    async startLiveUpdates({ endsAt }) {
-      service.liveUpdatesEndAt = endsAt;
+    async startLiveUpdates({ slot }) {
+      service.liveUpdatesEndAt = slot.end;
     },
     async stopLiveUpdates() {
       service.liveUpdatesEndAt = null;

@@ -25,8 +25,9 @@ class ConversationAccess:
     key: Mapping[str, UUID]
     recipients: Sequence[User]
     can_send: bool
-    # The app path at which a recipient opens the conversation.
-    target_path: str
+    # The app paths at which each side opens the conversation.
+    caller_path: str
+    recipient_path: str
     assessment: Assessment | None = None
 
 
@@ -61,7 +62,8 @@ async def require_direct_access(
         key=key,
         recipients=[peer],
         can_send=peer.status == UserStatus.VERIFIED,
-        target_path=f"/messages/{caller.id}",
+        caller_path=f"/messages/{peer_id}",
+        recipient_path=f"/messages/{caller.id}",
     )
 
 
@@ -70,11 +72,13 @@ async def require_assessment_access(
 ) -> ConversationAccess:
     assessment = await require_participant(transaction, caller, assessment_id)
     participants = await list_participants(transaction, assessment_id)
+    path = f"/assessments/{assessment_id}/messages"
     return ConversationAccess(
         caller=caller,
         key={"assessment_id": assessment_id},
         recipients=[user for user in participants if user.id != caller.id],
         can_send=assessment.status != AssessmentStatus.CANCELLED,
-        target_path=f"/assessments/{assessment_id}/messages",
+        caller_path=path,
+        recipient_path=path,
         assessment=assessment,
     )

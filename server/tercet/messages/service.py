@@ -14,7 +14,7 @@ from tercet.core.transaction import Transaction
 from tercet.messages.access import ConversationAccess, match_conversation
 from tercet.messages.models import Conversation, Message, ReadMarker
 from tercet.messages.schemas import MessageCreateRequest, MessageResponse
-from tercet.notifications.service import notify_user
+from tercet.notifications.service import mark_target_notifications_read, notify_user
 from tercet.users.models import Role, User
 
 NOTIFICATION_TYPE_BY_SENDER_ROLE = {
@@ -94,7 +94,7 @@ def announce_message(
             transaction,
             recipient_id,
             NOTIFICATION_TYPE_BY_SENDER_ROLE[sender.role],
-            access.target_path,
+            access.recipient_path,
             {"senderName": sender.name},
         )
     transaction.emit_event(
@@ -168,6 +168,7 @@ async def mark_messages_read(
         reader_id,
         min(sequence, conversation.last_sequence),
     )
+    await mark_target_notifications_read(transaction, reader_id, access.caller_path)
     transaction.emit_event(
         "conversation:read", [reader_id], {"conversationId": conversation.id}
     )

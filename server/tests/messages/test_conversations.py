@@ -1,4 +1,7 @@
 import pytest
+from sqlalchemy import select
+
+from tercet.notifications.models import Notification
 
 
 async def test_list_holds_both_kinds_with_the_latest_first(
@@ -58,3 +61,15 @@ async def test_mark_read_reduces_the_unread_count(
         )
 
     assert await get_unread_count(doctor) == expected
+
+
+async def test_mark_read_clears_the_message_notification(
+    session, create_client, send_message, amhp, doctor
+):
+    await send_message(amhp, doctor)
+
+    await create_client(doctor).post(
+        f"/users/{amhp.id}/messages/mark-read", json={"sequence": 1}
+    )
+
+    assert await session.scalar(select(Notification.read)) is True

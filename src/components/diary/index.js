@@ -1,1 +1,5 @@
+export * from "./DiaryEntryRow";
 export * from "./LocationNotice";
+export * from "./MonthGrid";
+export * from "./WeekGrid";
+export * from "./showDiaryToast";

@@ -1,3 +1,4 @@
+export * from "./useDiaryEntries";
 export * from "./useLiveLocation";
 export * from "./useLocation";
 export * from "./useSlotMutations";

@@ -25,7 +25,7 @@ export function useLiveLocationSlot() {
 export function useLiveLocationUpdates({ onError }) {
   const { t } = useTranslation("diary");
   const { location } = useServices();
-  const endsAt = useLiveLocationSlot()?.end;
+  const { id, end } = useLiveLocationSlot() ?? {};
   // A shared scope runs the two mutations in order.
   const scope = { id: "liveLocation" };
   const { mutate: stopUpdates } = useMutation({
@@ -41,12 +41,12 @@ export function useLiveLocationUpdates({ onError }) {
   });
 
   useEffect(() => {
-    if (!endsAt) return undefined;
+    if (!id) return undefined;
     startUpdates({
-      endsAt,
+      slot: { id, end },
       title: t("liveLocation.notificationTitle"),
-      body: t("liveLocation.notificationBody", { time: formatTime(endsAt) }),
+      body: t("liveLocation.notificationBody", { time: formatTime(end) }),
     });
     return stopUpdates;
-  }, [endsAt, startUpdates, stopUpdates, t]);
+  }, [id, end, startUpdates, stopUpdates, t]);
 }

@@ -25,10 +25,12 @@ import {
 import { useOutboxMutation } from "../shell";
 import { SLOT_ENTITY, slotKeys, useSlotsQuery } from "./useSlots";
 
-const EDIT_ROUTE = { name: "Diary" };
-
 const assignId = (record) => ({ ...record, id: uuid.v4() });
 const getId = (record) => record.id;
+
+function buildEditRoute(slot) {
+  return { name: "Diary", params: { failedSlotId: slot.id } };
+}
 
 function describeSlot(slot) {
   return joinDetails(
@@ -80,7 +82,7 @@ export function useCreateSlotsMutation() {
       }),
       titleKey: isAvailableNow ? "availableNow.title" : "slot.add",
       subtitle: describeSlot(records[0]),
-      editRoute: EDIT_ROUTE,
+      editRoute: buildEditRoute(records[0]),
     };
   });
 }
@@ -96,7 +98,7 @@ export function useUpdateSlotMutation() {
     }),
     titleKey: "slot.edit",
     subtitle: describeSlot(body),
-    editRoute: EDIT_ROUTE,
+    editRoute: buildEditRoute(slot),
   }));
 }
 

@@ -3,28 +3,28 @@ import * as TaskManager from "expo-task-manager";
 
 import { convertToPosition } from "./positions";
 import {
-  clearSchedule,
+  endSchedule,
   POLL_INTERVAL_MS,
   pollSchedule,
-  scheduleUpdatesUntil,
+  startSchedule,
 } from "./updateSchedule";
 
 const TASK_NAME = "tercet.liveLocation";
 
 /**
- * Sends the position until `endsAt`, in the foreground and the background.
+ * Sends the position until `slot` ends, in the foreground and the background.
  * Call it in the foreground: the "while in use" permission is then sufficient.
  *
- * @param {{ endsAt: string, title: string, body: string }} options `title` and
+ * @param {{ slot: object, title: string, body: string }} options `title` and
  *   `body` are the text of Android's foreground service notification.
  */
-export async function startLiveUpdates({ endsAt, title, body }) {
-  await scheduleUpdatesUntil(endsAt);
+export async function startLiveUpdates({ slot, title, body }) {
+  await startSchedule(slot);
   await Location.startLocationUpdatesAsync(TASK_NAME, {
     accuracy: Location.Accuracy.Balanced,
     timeInterval: POLL_INTERVAL_MS,
     deferredUpdatesInterval: POLL_INTERVAL_MS,
-    // A stationary device must run the task too, so that it stops at endsAt.
+    // A stationary device must run the task too, so that it stops on time.
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
@@ -33,7 +33,7 @@ export async function startLiveUpdates({ endsAt, title, body }) {
 }
 
 export async function stopLiveUpdates() {
-  await clearSchedule();
+  await endSchedule();
   if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
   }

@@ -2,25 +2,25 @@
 
 import { getCurrentPosition } from "./positions";
 import {
-  clearSchedule,
+  endSchedule,
   POLL_INTERVAL_MS,
   pollSchedule,
-  scheduleUpdatesUntil,
+  startSchedule,
 } from "./updateSchedule";
 
 let runTask;
 let pollTimer;
 
-export async function startLiveUpdates({ endsAt }) {
+export async function startLiveUpdates({ slot }) {
   clearInterval(pollTimer);
   pollTimer = setInterval(runTask, POLL_INTERVAL_MS);
-  await scheduleUpdatesUntil(endsAt);
+  await startSchedule(slot);
   await runTask();
 }
 
 export async function stopLiveUpdates() {
   clearInterval(pollTimer);
-  await clearSchedule();
+  await endSchedule();
 }
 
 export function registerLocationTask(sendPosition) {

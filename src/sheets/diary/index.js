@@ -1,1 +1,4 @@
-export {};
+export * from "./AvailableNowSheet";
+export * from "./ExtendSeriesButton";
+export * from "./LeaveSheet";
+export * from "./SlotSheet";

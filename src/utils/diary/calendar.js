@@ -37,13 +37,15 @@ export function getDatesInterval(firstDate, lastDate = firstDate) {
   return { start: toInstant(firstDate), end: toInstant(addDays(lastDate, 1)) };
 }
 
+export function isSameMonth(date, otherDate) {
+  return dayjs.utc(date).isSame(dayjs.utc(otherDate), "month");
+}
+
 /** "11–17 Jan" or "29 Mar–4 Apr" */
 export function formatDateSpan(firstDate, lastDate) {
-  const firstDay = dayjs.utc(firstDate);
-  const isOneMonth = firstDay.isSame(dayjs.utc(lastDate), "month");
-  return firstDate === lastDate
-    ? formatDate(lastDate)
-    : `${firstDay.format(isOneMonth ? "D" : "D MMM")}–${formatDate(lastDate)}`;
+  if (firstDate === lastDate) return formatDate(lastDate);
+  const format = isSameMonth(firstDate, lastDate) ? "D" : "D MMM";
+  return `${dayjs.utc(firstDate).format(format)}–${formatDate(lastDate)}`;
 }
 
 /** "11–17 Jan" for a week, "Jan 2027" for a month. */

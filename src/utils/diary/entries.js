@@ -1,6 +1,8 @@
 /** An entry is an interval of the diary that holds a `slot` or a `booking`. */
 
-import { formatTime, toLondonTime } from "../time";
+import { i18n } from "#locales";
+
+import { countCalendarDays, formatTime, toLondonTime } from "../time";
 import { getDatesInterval } from "./calendar";
 
 export const HOURS_PER_DAY = 24;
@@ -66,4 +68,11 @@ export function getEntryTone({ slot }) {
 /** "09:00–17:00" */
 export function formatTimeSpan({ start, end }) {
   return `${formatTime(start)}–${formatTime(end)}`;
+}
+
+/** "Until 20:00" or "Until 02:00 tomorrow" */
+export function formatAvailableUntil(end) {
+  const key =
+    countCalendarDays(Date.now(), end) > 0 ? "untilTomorrow" : "until";
+  return i18n.t(`diary:availableNow.${key}`, { time: formatTime(end) });
 }

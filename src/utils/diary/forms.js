@@ -12,7 +12,8 @@ import {
 } from "./recurrence";
 
 const DEFAULT_START_TIME = "09:00";
-const DEFAULT_DURATION_MS = 8 * HOUR_MS;
+const DEFAULT_END_TIME = "17:00";
+const SUGGESTED_HOUR_COUNTS = [2, 4, 8, 12];
 
 export function isCompleteDate(date) {
   return !fieldSchemas.date.validate(date).error;
@@ -20,13 +21,6 @@ export function isCompleteDate(date) {
 
 function isCompleteTime(time) {
   return !fieldSchemas.time.validate(time).error;
-}
-
-function createInterval(startMs, endMs) {
-  return {
-    start: new Date(startMs).toISOString(),
-    end: new Date(endMs).toISOString(),
-  };
 }
 
 /** Returns null while a date or time is incomplete. */
@@ -70,13 +64,15 @@ export const slotSchema = Joi.object({
   }),
 });
 
-/** Suggests a working day on `date`, from the next whole hour if it has begun. */
+/** Suggests working hours on `date` or, once those are over, the next ones. */
 export function suggestSlotInterval(date, nowMs = Date.now()) {
-  const startMs = Math.max(
-    Date.parse(toInstant(date, DEFAULT_START_TIME)),
-    Math.ceil(nowMs / HOUR_MS) * HOUR_MS
-  );
-  return createInterval(startMs, startMs + DEFAULT_DURATION_MS);
+  const today = toDateString(nowMs);
+  return [date, today, addDays(today, 1)]
+    .map((day) => ({
+      start: toInstant(day, DEFAULT_START_TIME),
+      end: toInstant(day, DEFAULT_END_TIME),
+    }))
+    .find(({ end }) => Date.parse(end) > nowMs);
 }
 
 /** Converts a slot, or the body of a request that writes one. */
@@ -119,13 +115,23 @@ export const availableNowSchema = Joi.object({
   postcode: fieldSchemas.postcode,
 });
 
+/** Suggests whole hours at which an "Available now" slot could end. */
+export function suggestEndTimes(nowMs) {
+  return SUGGESTED_HOUR_COUNTS.map((hourCount) =>
+    formatTime((Math.round(nowMs / HOUR_MS) + hourCount) * HOUR_MS)
+  );
+}
+
 /** Returns the interval from `nowMs` to the next time that it is `endTime`. */
 export function getAvailableNowInterval(endTime, nowMs = Date.now()) {
   const today = toDateString(nowMs);
   const endMs = [today, addDays(today, 1)]
     .map((date) => Date.parse(toInstant(date, endTime)))
     .find((candidateMs) => candidateMs > nowMs);
-  return createInterval(nowMs, Math.min(endMs, nowMs + MAX_SLOT_DURATION_MS));
+  return {
+    start: new Date(nowMs).toISOString(),
+    end: new Date(Math.min(endMs, nowMs + MAX_SLOT_DURATION_MS)).toISOString(),
+  };
 }
 
 export const leaveSchema = Joi.object({

@@ -1,4 +1,7 @@
-/** Predicts the slots that a write changes, for display until it has synced. */
+/**
+ * Rules on a diary's `slots`, which are sorted by start. A prediction is what a
+ * write will change, and is shown until that write has synced.
+ */
 
 import { countCalendarDays, DAY_MS } from "../time";
 import { DAYS_PER_WEEK } from "./calendar";
@@ -7,7 +10,6 @@ import { MAX_WEEK_COUNT, shiftInterval } from "./recurrence";
 
 const SERIES_NOTICE_PERIOD_MS = 7 * DAY_MS;
 
-/** Every `slots` parameter in this module is sorted by start. */
 export function getSeries(slots, { recurrenceGroupId }) {
   return slots.filter((slot) => slot.recurrenceGroupId === recurrenceGroupId);
 }
@@ -87,8 +89,12 @@ export function findEndingSeries(slots, nowMs) {
   });
 }
 
+/** Ignores a slot that the server refused, because AMHPs cannot find it. */
 export function findAvailableNowSlot(slots, nowMs) {
   return slots.findLast(
-    ({ isAvailableNow, end }) => isAvailableNow && nowMs < Date.parse(end)
+    ({ isAvailableNow, end, syncStatus, version }) =>
+      isAvailableNow &&
+      nowMs < Date.parse(end) &&
+      (version || syncStatus === "pending")
   );
 }

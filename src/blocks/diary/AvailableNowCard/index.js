@@ -1,0 +1,1 @@
+export { AvailableNowCard } from "./AvailableNowCard";

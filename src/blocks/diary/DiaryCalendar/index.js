@@ -1,0 +1,1 @@
+export { DiaryCalendar } from "./DiaryCalendar";

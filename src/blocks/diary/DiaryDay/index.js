@@ -1,0 +1,1 @@
+export { DiaryDay } from "./DiaryDay";

@@ -1,0 +1,1 @@
+export { EndingSeriesList } from "./EndingSeriesList";

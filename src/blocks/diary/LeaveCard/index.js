@@ -1,0 +1,1 @@
+export { LeaveCard } from "./LeaveCard";

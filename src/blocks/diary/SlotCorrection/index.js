@@ -1,0 +1,1 @@
+export { SlotCorrection } from "./SlotCorrection";

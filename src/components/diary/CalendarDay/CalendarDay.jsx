@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { radii, useColors } from "#styles";
+import { formatTimeSpan, formatWeekdayAndDate } from "#utils";
+
+import { Touchable } from "../../buttons/Touchable";
+import { AppText } from "../../texts/AppText";
+
+/**
+ * A selectable day of a grid. `children` draw its `entries`, which the
+ * accessible name lists in words.
+ */
+export function CalendarDay({
+  date,
+  entries,
+  isSelected,
+  isToday,
+  isMuted,
+  onSelect,
+  children,
+}) {
+  const { t } = useTranslation("diary");
+  const colors = useColors();
+  const entryLabels = entries.map((entry) =>
+    t(entry.slot ? "calendar.slotLabel" : "calendar.bookingLabel", {
+      times: formatTimeSpan(entry),
+    })
+  );
+  const unselectedColor = isMuted ? "textMuted" : "text";
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatWeekdayAndDate(date), ...entryLabels].join(", ")}
+      onPress={() => onSelect(date)}
+      style={styles.day}
+    >
+      <View
+        style={[
+          styles.number,
+          isToday && { borderWidth: 1.5, borderColor: colors.primary },
+          { backgroundColor: isSelected ? colors.primary : colors.surface },
+        ]}
+      >
+        <AppText
+          isTabular
+          variant={isMuted ? "secondary" : "label"}
+          color={isSelected ? "onPrimary" : unselectedColor}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(date.slice(-2))}
+        </AppText>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flex: 1, gap: 6, paddingHorizontal: 2, borderRadius: radii.badge },
+  number: {
+    width: 30,
+    height: 30,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,1 @@
+export { DiaryEntryRow } from "./DiaryEntryRow";

@@ -1,0 +1,1 @@
+export { WeekGrid } from "./WeekGrid";

@@ -1,0 +1,1 @@
+export { WeekdayLabels } from "./WeekdayLabels";

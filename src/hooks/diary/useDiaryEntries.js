@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+
+import { createDiaryEntries, getDatesInterval, getMonthWeeks } from "#utils";
+
+import { useBookingsQuery } from "../requests";
+import { useSlotsQuery } from "./useSlots";
+
+/** `data` is the slots, and the bookings in the weeks that cover `date`'s month. */
+export function useDiaryEntriesQuery(date) {
+  const dates = getMonthWeeks(date).flat();
+  const { start, end } = getDatesInterval(dates[0], dates.at(-1));
+  const { data: slots, ...slotsQuery } = useSlotsQuery(start);
+  const bookingsQuery = useBookingsQuery({ from: start, to: end });
+  const bookings = bookingsQuery.data;
+  const data = useMemo(
+    () => slots && createDiaryEntries(slots, bookings ?? []),
+    [slots, bookings]
+  );
+
+  return {
+    ...slotsQuery,
+    data,
+    areBookingsMissing: bookingsQuery.isError && !bookings,
+    refetch: () => Promise.all([slotsQuery.refetch(), bookingsQuery.refetch()]),
+  };
+}

@@ -1,0 +1,1 @@
+export { AvailableNowSheet } from "./AvailableNowSheet";

@@ -1,0 +1,1 @@
+export { ExtendSeriesButton } from "./ExtendSeriesButton";

@@ -1,0 +1,1 @@
+export { FailedWriteNotice } from "./FailedWriteNotice";

@@ -1,0 +1,1 @@
+export { LeaveSheet } from "./LeaveSheet";
