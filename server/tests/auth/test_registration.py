@@ -23,11 +23,6 @@ from tests.factories.users import (
 
 
 @pytest.fixture
-async def organisation(session):
-    return await create_organisation(session)
-
-
-@pytest.fixture
 def post_registration(create_client, organisation):
     async def post(**fields):
         body = build_registration(organisation, **fields)

@@ -1,4 +1,5 @@
 import re
+from types import SimpleNamespace
 
 from pyotp import TOTP
 from sqlalchemy import select
@@ -45,7 +46,7 @@ async def enable_second_factor(client, clock):
     totp = TOTP(setup.json()["secret"])
     await client.post("/auth/second-factor/enable", json={"code": totp.at(clock.now())})
     clock.advance_time(minutes=2)
-    return totp, setup.json()["recoveryCodes"]
+    return SimpleNamespace(totp=totp, recovery_codes=setup.json()["recoveryCodes"])
 
 
 class EmailQueueReader:
