@@ -24,6 +24,7 @@ from tercet.core.errors import ConflictError, NotFoundError
 from tercet.core.pagination import Page, PageRequest, fetch_page
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
+from tercet.users.events import emit_member_changed
 from tercet.users.models import User, UserStatus
 from tercet.users.principal import Principal
 from tercet.users.queries import (
@@ -45,12 +46,13 @@ def select_open_invitations(now: datetime) -> Select[AdminInvitation]:
     )
 
 
-def record_invitation_action(
+async def record_invitation_action(
     transaction: Transaction, actor_id: UUID, action: str, invitation: AdminInvitation
 ) -> None:
     record_audit_entry(
         transaction, actor_id, action, invitation.id, org_id=invitation.org_id
     )
+    await emit_member_changed(transaction, invitation.org_id, actor_id)
 
 
 async def create_invitation(
@@ -86,7 +88,9 @@ async def create_invitation(
         inviter_name=admin.name,
         organisation_name=organisation.name,
     )
-    record_invitation_action(transaction, admin.id, "invitation.created", invitation)
+    await record_invitation_action(
+        transaction, admin.id, "invitation.created", invitation
+    )
     return Invitation.model_validate(invitation)
 
 
@@ -114,7 +118,9 @@ async def revoke_invitation(
     )
     if invitation is None:
         raise NotFoundError("invitation", invitation_id)
-    record_invitation_action(transaction, admin.id, "invitation.revoked", invitation)
+    await record_invitation_action(
+        transaction, admin.id, "invitation.revoked", invitation
+    )
 
 
 async def lock_invitation(transaction: Transaction, token: str) -> AdminInvitation:
@@ -145,5 +151,7 @@ async def accept_invitation(
     )
     admin.email_confirmed_at = transaction.now
     await transaction.session.delete(invitation)
-    record_invitation_action(transaction, admin.id, "invitation.accepted", invitation)
+    await record_invitation_action(
+        transaction, admin.id, "invitation.accepted", invitation
+    )
     return await sign_in_device(transaction, admin, request)

@@ -20,7 +20,11 @@ from tercet.auth.second_factor_codes import (
 from tercet.auth.throttling import RateLimit, consume_attempt
 from tercet.core.errors import ConflictError, ForbiddenError
 from tercet.core.transaction import Transaction
-from tercet.users.events import emit_user_changed, record_user_action
+from tercet.users.events import (
+    emit_member_changed,
+    emit_user_changed,
+    record_user_action,
+)
 from tercet.users.models import User
 from tercet.users.principal import Principal
 from tercet.users.queries import (
@@ -138,6 +142,7 @@ async def reset_second_factor(
     user = await lock_managed_user(transaction, admin, user_id)
     await delete_second_factor(transaction, user)
     await revoke_devices(transaction, user.id)
+    await emit_member_changed(transaction, admin.org_id, user.id)
     record_audit_entry(
         transaction,
         admin.id,

@@ -6,6 +6,7 @@ from tercet.core.errors import ConflictError, FieldError, InvalidInputError
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation, OrganisationType
 from tercet.users.events import (
+    emit_member_changed,
     emit_user_changed,
     notify_verifying_admins,
     record_user_action,
@@ -66,6 +67,7 @@ async def submit_application(
             )
         )
     await notify_verifying_admins(transaction, user, "verificationRequested")
+    await emit_member_changed(transaction, application.org_id, user.id)
 
 
 def require_applicant(user: User) -> None:
@@ -101,6 +103,8 @@ async def replace_application(
     await validate_application(transaction, application)
     for model in (Membership, DoctorProfile):
         await transaction.session.execute(delete(model).filter_by(user_id=user.id))
+    if user.verifying_org_id != application.org_id:
+        await emit_member_changed(transaction, user.verifying_org_id, user.id)
     assign_application(user, application)
     user.version += 1
     await submit_application(transaction, user, application)

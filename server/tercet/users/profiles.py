@@ -8,7 +8,11 @@ from sqlalchemy import select
 from tercet.core.errors import InvalidInputError, require_current_version
 from tercet.core.transaction import Transaction
 from tercet.postcodes.service import resolve_postcode
-from tercet.users.events import emit_user_changed, record_user_action
+from tercet.users.events import (
+    emit_member_changed,
+    emit_user_changed,
+    record_user_action,
+)
 from tercet.users.models import DoctorProfile, ProfileChange, Role, User
 from tercet.users.principal import Principal
 from tercet.users.profile_changes import (
@@ -106,6 +110,7 @@ async def update_profile(
             user,
             {field: requested_values.get(field) for field in edited_fields},
         )
+        await emit_member_changed(transaction, user.verifying_org_id, user.id)
 
     user.version += 1
     record_user_action(

@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from tercet.core.errors import ConflictError, NotFoundError
 from tercet.core.transaction import Transaction
-from tercet.users.models import User
+from tercet.users.models import Role, User, UserStatus
 from tercet.users.principal import Principal
 
 
@@ -35,6 +35,18 @@ async def lock_managed_user(
 async def find_user_by_email(transaction: Transaction, email: str) -> User | None:
     users = await transaction.session.scalars(select(User).where(User.email == email))
     return users.one_or_none()
+
+
+async def list_admin_ids(transaction: Transaction, org_id: UUID) -> list[UUID]:
+    """List the organisation's admins who can sign in."""
+    admin_ids = await transaction.session.scalars(
+        select(User.id).where(
+            User.verifying_org_id == org_id,
+            User.role == Role.ADMIN,
+            User.status == UserStatus.VERIFIED,
+        )
+    )
+    return list(admin_ids)
 
 
 def build_email_taken_error() -> ConflictError:

@@ -9,7 +9,7 @@ from tercet.core.mail import EmailMessage
 from tercet.core.transaction import Transaction
 from tercet.notifications.email_queue import queue_email
 from tercet.notifications.service import notify_user
-from tercet.users.events import emit_user_changed
+from tercet.users.events import emit_member_changed, emit_user_changed
 from tercet.users.models import (
     DoctorProfile,
     ProfileChange,
@@ -65,6 +65,7 @@ async def begin_review(
     user.version += 1
     if change:
         await transaction.session.delete(change)
+    await emit_member_changed(transaction, admin.org_id, user_id)
     return user, change
 
 
