@@ -1,2 +1,17 @@
+export { ApplicationFields } from "./ApplicationFields";
+export { ApplicationStatus } from "./ApplicationStatus";
+export { CallsWithoutSlotSetting } from "./CallsWithoutSlotSetting";
+export { DeviceList } from "./DeviceList";
+export { EmailConfirmationNotice } from "./EmailConfirmationNotice";
+export { EmailPreferences } from "./EmailPreferences";
+export { ExitLinkButton } from "./ExitLinkButton";
 export { IdleSignOut } from "./IdleSignOut";
+export { InvitationForm } from "./InvitationForm";
+export { ProfileDetails } from "./ProfileDetails";
+export { ProfileFields } from "./ProfileFields";
+export { ProfileMenu } from "./ProfileMenu";
+export { ProfileSummary } from "./ProfileSummary";
+export { SecondFactorSettings } from "./SecondFactorSettings";
+export { SecondFactorSetup } from "./SecondFactorSetup";
 export { SignInForm } from "./SignInForm";
+export { SignOutButton } from "./SignOutButton";

@@ -40,6 +40,10 @@ export function useIdleTimeout() {
   useEffect(() => {
     if (!userId) return undefined;
     if (localStorage.getItem(DEADLINE_KEY) === null) extendDeadline();
+    if (getRemainingMs() <= 0) {
+      endSession("idle");
+      return undefined;
+    }
 
     const timer = setInterval(() => {
       const remainingMs = Math.max(getRemainingMs(), 0);

@@ -1,4 +1,23 @@
-import { SignInScreen } from "#screens";
+import UserRound from "lucide-react-native/icons/user-round";
+
+import {
+  AcceptInvitationScreen,
+  ConfirmEmailScreen,
+  DevicesScreen,
+  EditApplicationScreen,
+  EditProfileScreen,
+  EmailPreferencesScreen,
+  ForgotPasswordScreen,
+  ProfileScreen,
+  RegisterScreen,
+  ResetPasswordScreen,
+  SecondFactorScreen,
+  SecurityScreen,
+  SignInScreen,
+  WaitingScreen,
+} from "#screens";
+
+import { EVERYONE, ROLES } from "../audiences";
 
 export const accountsRoutes = [
   {
@@ -7,5 +26,104 @@ export const accountsRoutes = [
     component: SignInScreen,
     titleKey: "accounts:signIn.title",
     audiences: ["signedOut"],
+  },
+  {
+    name: "Register",
+    path: "/register",
+    component: RegisterScreen,
+    titleKey: "accounts:register.title",
+    audiences: ["signedOut"],
+  },
+  {
+    name: "ForgotPassword",
+    path: "/forgot-password",
+    component: ForgotPasswordScreen,
+    titleKey: "accounts:forgotPassword.title",
+    audiences: ["signedOut"],
+  },
+  {
+    name: "ResetPassword",
+    path: "/reset-password",
+    component: ResetPasswordScreen,
+    titleKey: "accounts:resetPassword.title",
+    audiences: EVERYONE,
+  },
+  {
+    name: "ConfirmEmail",
+    path: "/confirm-email",
+    component: ConfirmEmailScreen,
+    titleKey: "accounts:confirmEmail.title",
+    audiences: EVERYONE,
+  },
+  {
+    name: "AcceptInvitation",
+    path: "/accept-invitation",
+    component: AcceptInvitationScreen,
+    titleKey: "accounts:acceptInvitation.title",
+    audiences: EVERYONE,
+  },
+  {
+    name: "Waiting",
+    path: "/waiting",
+    component: WaitingScreen,
+    titleKey: "accounts:waiting.title",
+    audiences: ["waiting"],
+  },
+  {
+    name: "EditApplication",
+    path: "/waiting/details",
+    component: EditApplicationScreen,
+    titleKey: "accounts:application.title",
+    audiences: ["waiting"],
+  },
+  {
+    name: "SecondFactorSetup",
+    path: "/two-step-setup",
+    component: SecondFactorScreen,
+    titleKey: "accounts:secondFactor.title",
+    audiences: ["secondFactorSetup"],
+  },
+  {
+    name: "Profile",
+    path: "/profile",
+    component: ProfileScreen,
+    titleKey: "accounts:profile.title",
+    audiences: ROLES,
+    tab: { icon: UserRound },
+  },
+  {
+    name: "EditProfile",
+    path: "/profile/edit",
+    component: EditProfileScreen,
+    titleKey: "accounts:editProfile.title",
+    audiences: ROLES,
+  },
+  {
+    name: "EmailPreferences",
+    path: "/profile/emails",
+    component: EmailPreferencesScreen,
+    titleKey: "accounts:emailPreferences.title",
+    audiences: ["doctor", "amhp"],
+  },
+  {
+    name: "Security",
+    path: "/profile/security",
+    component: SecurityScreen,
+    titleKey: "accounts:security.title",
+    audiences: ROLES,
+  },
+  {
+    name: "SecondFactor",
+    path: "/profile/security/two-step",
+    component: SecondFactorScreen,
+    titleKey: "accounts:secondFactor.title",
+    audiences: ROLES,
+  },
+  {
+    name: "Devices",
+    path: "/profile/security/devices",
+    component: DevicesScreen,
+    titleKey: "accounts:devices.title",
+    audiences: ROLES,
   },
 ];

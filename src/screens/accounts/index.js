@@ -1,1 +1,14 @@
+export { AcceptInvitationScreen } from "./AcceptInvitationScreen";
+export { ConfirmEmailScreen } from "./ConfirmEmailScreen";
+export { DevicesScreen } from "./DevicesScreen";
+export { EditApplicationScreen } from "./EditApplicationScreen";
+export { EditProfileScreen } from "./EditProfileScreen";
+export { EmailPreferencesScreen } from "./EmailPreferencesScreen";
+export { ForgotPasswordScreen } from "./ForgotPasswordScreen";
+export { ProfileScreen } from "./ProfileScreen";
+export { RegisterScreen } from "./RegisterScreen";
+export { ResetPasswordScreen } from "./ResetPasswordScreen";
+export { SecondFactorScreen } from "./SecondFactorScreen";
+export { SecurityScreen } from "./SecurityScreen";
 export { SignInScreen } from "./SignInScreen";
+export { WaitingScreen } from "./WaitingScreen";

@@ -1,2 +1,4 @@
+export * from "./focus";
+export * from "./links";
 export * from "./profileValues";
 export * from "./schemas";

@@ -14,7 +14,7 @@ import {
 } from "#components";
 import { useSession, useSignInMutation, useValidatedForm } from "#hooks";
 import { SignInCodeSheet } from "#sheets";
-import { signInSchema } from "#utils";
+import { getFocusNextProps, signInSchema } from "#utils";
 
 export function SignInForm() {
   const { t } = useTranslation("accounts");
@@ -50,9 +50,7 @@ export function SignInForm() {
       <EmailField
         control={form.control}
         autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("password")}
+        {...getFocusNextProps(form, "password")}
       />
       <CurrentPasswordField
         control={form.control}

@@ -1,0 +1,1 @@
+export { ApplicationFields } from "./ApplicationFields";

@@ -1,0 +1,1 @@
+export { ApplicationStatus } from "./ApplicationStatus";

@@ -1,0 +1,1 @@
+export { CallsWithoutSlotSetting } from "./CallsWithoutSlotSetting";

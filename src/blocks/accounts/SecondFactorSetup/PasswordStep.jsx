@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  AccountFormActions,
+  Card,
+  CurrentPasswordField,
+  TaskHeading,
+} from "#components";
+import { useStartSecondFactorSetupMutation, useValidatedForm } from "#hooks";
+import { passwordCheckSchema } from "#utils";
+
+export function PasswordStep({ onStarted }) {
+  const { t } = useTranslation("accounts");
+  const startSetup = useStartSecondFactorSetupMutation();
+  const form = useValidatedForm({
+    schema: passwordCheckSchema,
+    defaultValues: { password: "" },
+    onSubmit: async (values) => onStarted(await startSetup.mutateAsync(values)),
+  });
+
+  return (
+    <Card gap="lg">
+      <TaskHeading
+        title={t("secondFactor.password.title")}
+        description={t("secondFactor.password.description")}
+      />
+      <CurrentPasswordField
+        control={form.control}
+        onSubmitEditing={form.submit}
+      />
+      <AccountFormActions form={form} label={t("continue")} />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { RecoveryCodesCard } from "./RecoveryCodesCard";

@@ -1,0 +1,1 @@
+export { TaskHeading } from "./TaskHeading";

@@ -1,0 +1,1 @@
+export { AcceptInvitationScreen } from "./AcceptInvitationScreen";

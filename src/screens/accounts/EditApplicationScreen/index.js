@@ -1,0 +1,1 @@
+export { EditApplicationScreen } from "./EditApplicationScreen";

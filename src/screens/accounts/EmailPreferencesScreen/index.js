@@ -1,0 +1,1 @@
+export { EmailPreferencesScreen } from "./EmailPreferencesScreen";

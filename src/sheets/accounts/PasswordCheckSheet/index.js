@@ -1,0 +1,1 @@
+export { PasswordCheckSheet } from "./PasswordCheckSheet";

@@ -1,0 +1,1 @@
+export { ThemeSheet } from "./ThemeSheet";
