@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { radii, sizes, useColors } from "#styles";
 
@@ -13,6 +13,7 @@ export function IconButton({
   color = "text",
   count = 0,
   isPlain,
+  isLoading = false,
   style,
   ...touchableProps
 }) {
@@ -25,10 +26,16 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       style={[styles.button, !isPlain && frame, style]}
       {...touchableProps}
     >
-      <Icon icon={icon} color={color} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} />
+      )}
       <View aria-hidden style={styles.count}>
         <CountBadge count={count} />
       </View>
