@@ -29,6 +29,7 @@ from tercet.forms.schemas import (
 )
 from tercet.forms.templates.registry import TEMPLATES
 from tercet.forms.wording import FormWording
+from tercet.users.models import User
 from tercet.users.principal import Principal
 
 # The list sorts by descending rank.
@@ -77,10 +78,13 @@ async def list_forms(
             Form.updated_at,
             Assessment.service_user_initials,
             Assessment.local_ref,
+            User.name.label("creator_name"),
+            User.role.label("creator_role"),
             group_rank.label("group_rank"),
             is_awaiting_my_signature.label("is_awaiting_my_signature"),
         )
         .join(Assessment, Assessment.id == Form.assessment_id)
+        .join(User, User.id == Form.creator_id)
         .where(build_form_scope(principal))
     )
     if assessment_id is not None:

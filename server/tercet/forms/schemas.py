@@ -78,6 +78,8 @@ class FormSummary(ResponseModel):
 
 
 class FormListItem(FormSummary):
+    creator_name: str
+    creator_role: Role
     group: FormGroup
     is_awaiting_my_signature: bool
 

@@ -1,1 +1,13 @@
-export {};
+export * from "./AssessmentFormsRow";
+export * from "./FormBrowser";
+export * from "./FormChecks";
+export * from "./FormConflicts";
+export * from "./FormExportButtons";
+export * from "./FormMenuButton";
+export * from "./FormQuestions";
+export * from "./FormRecord";
+export * from "./FormSaveStatus";
+export * from "./FormSignActions";
+export * from "./FormSigners";
+export * from "./NewFormButton";
+export * from "./RelatedForms";

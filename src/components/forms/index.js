@@ -1,1 +1,4 @@
-export {};
+export * from "./FormStatusBadge";
+export * from "./PaperFormsNotice";
+export * from "./PrintedForm";
+export * from "./SignaturePad";

@@ -1,1 +1,3 @@
-export {};
+export * from "./formMutations";
+export * from "./formQueries";
+export * from "./useFormAnswers";

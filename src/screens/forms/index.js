@@ -1,1 +1,2 @@
-export {};
+export * from "./FormScreen";
+export * from "./FormsScreen";

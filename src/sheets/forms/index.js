@@ -1,1 +1,5 @@
-export {};
+export * from "./FormMenuSheet";
+export * from "./FormPreviewSheet";
+export * from "./NewFormSheet";
+export * from "./ShareFormSheet";
+export * from "./SignFormSheet";

@@ -27,7 +27,12 @@ ADMISSION_QUESTIONS = [
     create_question(
         "lastSeenOn", QuestionKind.DATE, "When did you last see the patient?"
     ),
-    create_question("hospitalName", QuestionKind.HOSPITAL, "Admitting hospital"),
+    create_question(
+        "hospitalName",
+        QuestionKind.HOSPITAL,
+        "Admitting hospital",
+        address_path="hospitalAddress",
+    ),
     create_question("hospitalAddress", QuestionKind.ADDRESS, "Hospital's address"),
 ]
 RELATIVE_QUESTIONS = [

@@ -65,6 +65,8 @@ class Question(ResponseModel):
     # The question applies when all of these hold.
     conditions: list[QuestionCondition] = Field(default_factory=list)
     item_questions: list["Question"] = Field(default_factory=list)
+    # The field that receives the address of a suggested hospital.
+    address_path: str | None = None
 
 
 class FormStep(ResponseModel):

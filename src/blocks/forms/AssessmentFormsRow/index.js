@@ -1,0 +1,1 @@
+export { AssessmentFormsRow } from "./AssessmentFormsRow";

@@ -1,0 +1,1 @@
+export { FormBrowser } from "./FormBrowser";

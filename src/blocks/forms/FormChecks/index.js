@@ -1,0 +1,1 @@
+export { FormChecks } from "./FormChecks";

@@ -1,0 +1,1 @@
+export { FormConflicts } from "./FormConflicts";

@@ -1,0 +1,1 @@
+export { FormExportButtons } from "./FormExportButtons";

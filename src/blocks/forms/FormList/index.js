@@ -1,0 +1,1 @@
+export { FormList } from "./FormList";

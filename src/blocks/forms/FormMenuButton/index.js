@@ -1,0 +1,1 @@
+export { FormMenuButton } from "./FormMenuButton";

@@ -1,0 +1,1 @@
+export { FormQuestions } from "./FormQuestions";

@@ -1,0 +1,1 @@
+export { FormRecord } from "./FormRecord";

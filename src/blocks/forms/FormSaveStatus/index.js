@@ -1,0 +1,1 @@
+export { FormSaveStatus } from "./FormSaveStatus";

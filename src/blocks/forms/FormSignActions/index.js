@@ -1,0 +1,1 @@
+export { FormSignActions } from "./FormSignActions";

@@ -1,0 +1,1 @@
+export { FormSigners } from "./FormSigners";

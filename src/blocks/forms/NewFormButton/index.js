@@ -1,0 +1,1 @@
+export { NewFormButton } from "./NewFormButton";

@@ -1,0 +1,1 @@
+export { RelatedForms } from "./RelatedForms";

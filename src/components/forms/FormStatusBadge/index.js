@@ -1,0 +1,1 @@
+export { FormStatusBadge } from "./FormStatusBadge";

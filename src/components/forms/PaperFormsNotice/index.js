@@ -1,0 +1,1 @@
+export { PaperFormsNotice } from "./PaperFormsNotice";

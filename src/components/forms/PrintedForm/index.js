@@ -1,0 +1,1 @@
+export { PrintedForm } from "./PrintedForm";

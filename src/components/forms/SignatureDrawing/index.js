@@ -1,0 +1,1 @@
+export { SignatureDrawing } from "./SignatureDrawing";

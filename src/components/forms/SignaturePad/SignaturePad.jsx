@@ -1,0 +1,124 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+
+import { radii, sizes, spacing, useColors } from "#styles";
+import { buildSignaturePath } from "#utils";
+
+import { Touchable } from "../../buttons/Touchable";
+import { FieldFrame } from "../../inputs/FieldFrame";
+import { AppText } from "../../texts/AppText";
+import { SignatureDrawing } from "../SignatureDrawing";
+
+// The server prints the strokes in a box of the same aspect ratio.
+const IMAGE_SIZE = { width: 600, height: 300 };
+
+function toUnitCoordinate(position, length) {
+  return Number(Math.min(Math.max(position / length, 0), 1).toFixed(3));
+}
+
+/** @param {{value: [number, number][][]}} props Strokes of points from 0 to 1. */
+export function SignaturePad({ value, onChange, error }) {
+  const { t } = useTranslation("forms");
+  const colors = useColors();
+  const [size, setSize] = useState(IMAGE_SIZE);
+  // Several gesture events can arrive between two renders.
+  const strokesRef = useRef(value);
+
+  const toPoint = ({ x, y }) => [
+    toUnitCoordinate(x, size.width),
+    toUnitCoordinate(y, size.height),
+  ];
+
+  function setStrokes(strokes) {
+    strokesRef.current = strokes;
+    onChange(strokes);
+  }
+
+  function beginStroke(event) {
+    setStrokes([...strokesRef.current, [toPoint(event)]]);
+  }
+
+  function extendStroke(event) {
+    const strokes = strokesRef.current;
+    const stroke = [...(strokes.at(-1) ?? []), toPoint(event)];
+    setStrokes([...strokes.slice(0, -1), stroke]);
+  }
+
+  const gesture = usePanGesture({
+    testID: "signature",
+    disableReanimated: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: beginStroke,
+    onUpdate: extendStroke,
+  });
+
+  return (
+    <FieldFrame error={error}>
+      <View>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="img"
+            aria-label={t("sign.padLabel")}
+            onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+            style={[
+              styles.pad,
+              {
+                backgroundColor: colors.paper,
+                borderColor: error ? colors.danger : colors.inputBorder,
+              },
+            ]}
+          >
+            <View style={[styles.guide, { borderColor: colors.onPaperMuted }]}>
+              {value.length === 0 && (
+                <AppText variant="secondary" color="onPaperMuted">
+                  {t("sign.padHint")}
+                </AppText>
+              )}
+            </View>
+            <View style={[StyleSheet.absoluteFill, styles.drawing]}>
+              <SignatureDrawing
+                viewBox={`0 0 ${IMAGE_SIZE.width} ${IMAGE_SIZE.height}`}
+                pathData={buildSignaturePath(value, IMAGE_SIZE)}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        {value.length > 0 && (
+          <Touchable style={styles.clearButton} onPress={() => setStrokes([])}>
+            <AppText variant="label" color="onPaper">
+              {t("sign.clear")}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    aspectRatio: IMAGE_SIZE.width / IMAGE_SIZE.height,
+    justifyContent: "flex-end",
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+  guide: {
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.xxl,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    pointerEvents: "none",
+  },
+  drawing: { pointerEvents: "none" },
+  clearButton: {
+    position: "absolute",
+    right: 0,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,1 @@
+export { FormMenuSheet } from "./FormMenuSheet";

@@ -1,0 +1,1 @@
+export { FormPreviewSheet } from "./FormPreviewSheet";

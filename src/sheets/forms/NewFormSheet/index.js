@@ -1,0 +1,1 @@
+export { NewFormSheet } from "./NewFormSheet";

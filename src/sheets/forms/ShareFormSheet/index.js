@@ -1,0 +1,1 @@
+export { ShareFormSheet } from "./ShareFormSheet";

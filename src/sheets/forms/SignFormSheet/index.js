@@ -1,0 +1,1 @@
+export { SignFormSheet } from "./SignFormSheet";
