@@ -1,1 +1,7 @@
-export {};
+export * from "./AssessmentBookingRow";
+export * from "./AssessmentFormSheet";
+export * from "./AssessmentPaneFrame";
+export * from "./AssessmentStatusBadge";
+export * from "./AssessmentSummaryCard";
+export * from "./DeadlineCard";
+export * from "./MeetingDetailsText";

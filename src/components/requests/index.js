@@ -1,1 +1,3 @@
-export {};
+export * from "./BookingStateBadge";
+export * from "./BookingSummaryCard";
+export * from "./RequestSummary";

@@ -1,2 +1,3 @@
 export * from "./assessmentMutations";
 export * from "./assessmentQueries";
+export * from "./useAssessmentUpdateForm";

@@ -6,6 +6,7 @@ import {
   confirmBooking,
   declineBooking,
 } from "#services";
+import { playSuccessHaptic } from "#utils";
 
 import { assessmentKeys, bookingKeys } from "../assessments/queryKeys";
 
@@ -20,6 +21,7 @@ function useBookingMutation(sendRequest) {
   return useMutation({
     mutationFn: ({ bookingId, ...body }) => sendRequest(bookingId, body),
     onSuccess: (booking) => {
+      if (booking.status === "accepted") playSuccessHaptic();
       queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
       return invalidateQueries();
     },

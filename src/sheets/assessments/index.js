@@ -1,1 +1,9 @@
-export {};
+export * from "./AgreedByPhoneSheet";
+export * from "./AssessmentMenuSheet";
+export * from "./AssessmentSheetRow";
+export * from "./BookingMenuSheet";
+export * from "./CompletionSheet";
+export * from "./EditAssessmentSheet";
+export * from "./HoldingPowerSheet";
+export * from "./NewAssessmentSheet";
+export * from "./RequestBookingSheet";

@@ -1,0 +1,1 @@
+export { AssessmentBookingRow } from "./AssessmentBookingRow";

@@ -1,0 +1,1 @@
+export { AssessmentFormSheet } from "./AssessmentFormSheet";

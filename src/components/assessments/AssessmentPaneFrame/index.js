@@ -1,0 +1,1 @@
+export { AssessmentPaneFrame } from "./AssessmentPaneFrame";

@@ -1,0 +1,1 @@
+export { AssessmentStatusBadge } from "./AssessmentStatusBadge";

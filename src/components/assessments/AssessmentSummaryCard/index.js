@@ -1,0 +1,1 @@
+export { AssessmentSummaryCard } from "./AssessmentSummaryCard";

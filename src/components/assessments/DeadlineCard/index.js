@@ -1,0 +1,1 @@
+export { DeadlineCard } from "./DeadlineCard";

@@ -1,0 +1,1 @@
+export { MeetingDetailsText } from "./MeetingDetailsText";

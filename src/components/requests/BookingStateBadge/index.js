@@ -1,0 +1,1 @@
+export { BookingStateBadge } from "./BookingStateBadge";

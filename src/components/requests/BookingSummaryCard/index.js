@@ -1,0 +1,1 @@
+export { BookingSummaryCard } from "./BookingSummaryCard";

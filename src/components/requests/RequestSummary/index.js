@@ -1,0 +1,1 @@
+export { RequestSummary } from "./RequestSummary";

@@ -1,0 +1,1 @@
+export { AgreedByPhoneSheet } from "./AgreedByPhoneSheet";

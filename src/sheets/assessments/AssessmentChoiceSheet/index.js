@@ -1,0 +1,1 @@
+export { AssessmentChoiceSheet } from "./AssessmentChoiceSheet";

@@ -1,0 +1,1 @@
+export { AssessmentMenuSheet } from "./AssessmentMenuSheet";

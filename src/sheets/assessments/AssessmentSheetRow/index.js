@@ -1,0 +1,1 @@
+export { AssessmentSheetRow } from "./AssessmentSheetRow";

@@ -1,0 +1,1 @@
+export { BookingMenuSheet } from "./BookingMenuSheet";

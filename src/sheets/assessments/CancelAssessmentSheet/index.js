@@ -1,0 +1,1 @@
+export { CancelAssessmentSheet } from "./CancelAssessmentSheet";

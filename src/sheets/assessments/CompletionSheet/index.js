@@ -1,0 +1,1 @@
+export { CompletionSheet } from "./CompletionSheet";

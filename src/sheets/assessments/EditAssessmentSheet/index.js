@@ -1,0 +1,1 @@
+export { EditAssessmentSheet } from "./EditAssessmentSheet";

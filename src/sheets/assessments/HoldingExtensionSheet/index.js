@@ -1,0 +1,1 @@
+export { HoldingExtensionSheet } from "./HoldingExtensionSheet";

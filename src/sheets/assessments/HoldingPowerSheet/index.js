@@ -1,0 +1,1 @@
+export { HoldingPowerSheet } from "./HoldingPowerSheet";

@@ -1,0 +1,1 @@
+export { NewAssessmentSheet } from "./NewAssessmentSheet";

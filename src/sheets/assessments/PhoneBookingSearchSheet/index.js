@@ -1,0 +1,1 @@
+export { PhoneBookingSearchSheet } from "./PhoneBookingSearchSheet";

@@ -1,0 +1,1 @@
+export { RequestBookingSheet } from "./RequestBookingSheet";

@@ -1,0 +1,1 @@
+export { RescheduleSheet } from "./RescheduleSheet";

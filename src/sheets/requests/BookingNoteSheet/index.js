@@ -1,0 +1,1 @@
+export { BookingNoteSheet } from "./BookingNoteSheet";
