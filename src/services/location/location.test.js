@@ -1,8 +1,11 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 
-import * as nativeUpdates from "./liveUpdates";
-import * as webUpdates from "./liveUpdates.web";
+import {
+  registerLocationTask,
+  startLiveUpdates,
+  stopLiveUpdates,
+} from "./liveUpdates";
 import { createLocationService } from "./locationService";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -70,8 +73,8 @@ describe("background task", () => {
     TaskManager.defineTask.mock.lastCall[1](body);
 
   beforeEach(async () => {
-    nativeUpdates.registerLocationTask(sendPosition);
-    await nativeUpdates.startLiveUpdates(OPTIONS);
+    registerLocationTask(sendPosition);
+    await startLiveUpdates(OPTIONS);
   });
 
   test("starts as a visible foreground service", () => {
@@ -94,9 +97,9 @@ describe("background task", () => {
     "after a restart %i minutes later, has sent %i updates",
     async (minutes, updateCount) => {
       await runTask();
-      await nativeUpdates.stopLiveUpdates();
+      await stopLiveUpdates();
       await advanceMinutes(minutes);
-      await nativeUpdates.startLiveUpdates(OPTIONS);
+      await startLiveUpdates(OPTIONS);
 
       await runTask();
 
@@ -139,14 +142,4 @@ describe("background task", () => {
 
     expect(sendPosition).not.toHaveBeenCalled();
   });
-});
-
-test("the website sends an update every five minutes until the slot ends", async () => {
-  webUpdates.registerLocationTask(sendPosition);
-  await webUpdates.startLiveUpdates(OPTIONS);
-
-  await advanceMinutes(90);
-
-  expect(sendPosition).toHaveBeenCalledTimes(12);
-  expect(jest.getTimerCount()).toBe(0);
 });

@@ -40,13 +40,13 @@ function validateSlotEnd(endTime, helpers) {
   const interval = parseSlotInterval(helpers.state.ancestors[0]);
   if (!interval) return endTime;
   if (getDurationMs(interval) <= 0) {
-    return helpers.message("diary:errors.slot_end_not_after_start");
+    return helpers.error("slot.order");
   }
   if (getDurationMs(interval) > MAX_SLOT_DURATION_MS) {
-    return helpers.message("diary:errors.slot_too_long");
+    return helpers.error("slot.duration");
   }
   if (Date.parse(interval.end) <= Date.now()) {
-    return helpers.message("diary:validation.past");
+    return helpers.error("slot.past");
   }
   return endTime;
 }
@@ -55,7 +55,13 @@ export const slotSchema = Joi.object({
   startDate: fieldSchemas.date,
   startTime: fieldSchemas.time,
   endDate: fieldSchemas.date,
-  endTime: fieldSchemas.time.custom(validateSlotEnd),
+  endTime: fieldSchemas.time
+    .custom(validateSlotEnd)
+    .messages({
+      "slot.order": "diary:errors.slot_end_not_after_start",
+      "slot.duration": "diary:errors.slot_too_long",
+      "slot.past": "diary:validation.past",
+    }),
   postcode: fieldSchemas.postcode,
   note: makeOptional(fieldSchemas.line),
   weekdays: Joi.when("isRecurring", {
@@ -134,13 +140,16 @@ export function getAvailableNowInterval(endTime, nowMs = Date.now()) {
   };
 }
 
+function validateLeaveEnd(endDate, helpers) {
+  const { startDate } = helpers.state.ancestors[0];
+  return endDate < startDate ? helpers.error("leave.order") : endDate;
+}
+
 export const leaveSchema = Joi.object({
   startDate: fieldSchemas.date,
-  endDate: fieldSchemas.date.custom((endDate, helpers) =>
-    endDate < helpers.state.ancestors[0].startDate
-      ? helpers.message("diary:errors.leave_end_before_start")
-      : endDate
-  ),
+  endDate: fieldSchemas.date
+    .custom(validateLeaveEnd)
+    .messages({ "leave.order": "diary:errors.leave_end_before_start" }),
 });
 
 /** Returns null while the dates are incomplete or out of order. */
