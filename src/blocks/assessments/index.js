@@ -1,1 +1,4 @@
-export {};
+export * from "./AssessmentDetail";
+export * from "./AssessmentList";
+export * from "./AssessmentPrefetcher";
+export * from "./TeamAssessmentList";

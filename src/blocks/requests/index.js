@@ -1,1 +1,2 @@
-export {};
+export * from "./BookingDetail";
+export * from "./RequestList";

@@ -1,1 +1,2 @@
-export {};
+export * from "./AssessmentScreen";
+export * from "./AssessmentsScreen";

@@ -1,1 +1,2 @@
-export {};
+export * from "./BookingScreen";
+export * from "./RequestsScreen";

@@ -1,0 +1,1 @@
+export { AssessmentDoctors } from "./AssessmentDoctors";

@@ -1,0 +1,1 @@
+export { AssessmentLinks } from "./AssessmentLinks";

@@ -1,0 +1,1 @@
+export { AssessmentList } from "./AssessmentList";

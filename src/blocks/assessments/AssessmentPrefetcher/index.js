@@ -1,0 +1,1 @@
+export { AssessmentPrefetcher } from "./AssessmentPrefetcher";

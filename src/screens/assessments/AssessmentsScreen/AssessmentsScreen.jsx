@@ -1,0 +1,96 @@
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AssessmentDetail, AssessmentList, TeamAssessmentList } from "#blocks";
+import {
+  AssessmentPaneFrame,
+  Button,
+  Column,
+  EmptyState,
+  Row,
+  Screen,
+  SegmentedControl,
+  SplitView,
+} from "#components";
+import { useDisclosure } from "#hooks";
+import { NewAssessmentSheet } from "#sheets";
+import { useIsWideLayout } from "#styles";
+
+const LIST_WIDTH = 400;
+
+export function AssessmentsScreen({ navigation, route }) {
+  const { t } = useTranslation("assessments");
+  const isWideLayout = useIsWideLayout();
+  const [scope, setScope] = useState("mine");
+  const newSheet = useDisclosure();
+  const selectedId = isWideLayout && route.params?.assessmentId;
+
+  function openAssessment(assessmentId) {
+    setScope("mine");
+    if (isWideLayout) navigation.setParams({ assessmentId });
+    else navigation.navigate("Assessment", { assessmentId });
+  }
+
+  const list = (
+    <Column isFlexible>
+      <Row>
+        <Column isFlexible>
+          <SegmentedControl
+            isStretched
+            label={t("list.scope")}
+            options={["mine", "team"].map((value) => ({
+              value,
+              label: t(`list.${value}`),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
+        </Column>
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Plus}
+          label={t("list.new")}
+          aria-label={t("create.title")}
+          onPress={newSheet.open}
+        />
+      </Row>
+      {scope === "mine" ? (
+        <AssessmentList selectedId={selectedId} onSelect={openAssessment} />
+      ) : (
+        <TeamAssessmentList onTakenOver={openAssessment} />
+      )}
+    </Column>
+  );
+  const detail = selectedId ? (
+    <AssessmentDetail
+      key={selectedId}
+      assessmentId={selectedId}
+      frame={AssessmentPaneFrame}
+    />
+  ) : (
+    <EmptyState
+      icon={ClipboardList}
+      tone="neutral"
+      title={t("list.noSelection")}
+    />
+  );
+
+  return (
+    <Screen title={t("title")} width="wide" isScrollable={false}>
+      {isWideLayout ? (
+        <SplitView list={list} detail={detail} listWidth={LIST_WIDTH} />
+      ) : (
+        list
+      )}
+      {newSheet.isOpen && (
+        <NewAssessmentSheet
+          onCreated={openAssessment}
+          onClose={newSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}
