@@ -50,8 +50,6 @@ export function formatLongDate(value) {
   return toLondonTime(value).format("D MMMM YYYY");
 }
 
-i18n.services.formatter.add("longDate", formatLongDate);
-
 /** "12 Jan", with the year if it is not the year of `now`. */
 export function formatDate(value, now = Date.now()) {
   const time = toLondonTime(value);
@@ -92,3 +90,6 @@ export function formatAge(value, now = Date.now()) {
       : i18n.t("time.days", { count: Math.floor(ageMs / DAY_MS) });
   return i18n.t("time.ago", { duration });
 }
+
+i18n.services.formatter.add("longDate", (value) => formatLongDate(value));
+i18n.services.formatter.add("dayAndTime", (value) => formatDayAndTime(value));
