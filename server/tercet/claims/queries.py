@@ -162,6 +162,8 @@ def build_filter_conditions(filters: ClaimFilters) -> list[ColumnElement[bool]]:
         conditions.append(Claim.queue == filters.queue)
     if filters.status:
         conditions.append(Claim.status == filters.status)
+    if filters.assessment_id:
+        conditions.append(Claim.assessment_id == filters.assessment_id)
     if filters.search:
         conditions.append(build_text_match(Claim.search_text, filters.search))
     if filters.is_flagged is not None:

@@ -99,6 +99,7 @@ class ClaimSort(StrEnum):
 class ClaimFilters(RequestModel, extra="ignore"):
     queue: ClaimQueue | None = None
     status: ClaimStatus | None = None
+    assessment_id: UUID | None = None
     search: Line = ""
     is_flagged: bool | None = None
     assessed_from: CalendarDate | None = None

@@ -117,6 +117,14 @@ async def test_inbox_sorts_across_pages(admin_client, add_claim, sort, order):
     assert values == sorted(values, reverse=order == "desc")
 
 
+async def test_list_filters_by_assessment(doctor_client, add_claim, draft):
+    await add_claim()
+
+    ids = await fetch_all_values(doctor_client, "id", assessmentId=str(draft.assessment_id))
+
+    assert ids == [str(draft.id)]
+
+
 async def test_claimable_list_holds_only_attended_unclaimed_assessments(
     session, doctor_client, assessment, add_claim, amhp, doctor
 ):

@@ -1,1 +1,13 @@
-export {};
+export * from "./ClaimActions";
+export * from "./ClaimDetails";
+export * from "./ClaimFields";
+export * from "./ClaimPane";
+export * from "./ClaimReceiptsEditor";
+export * from "./DeleteDraftButton";
+export * from "./DoctorClaimList";
+export * from "./ExportClaimsButton";
+export * from "./Inbox";
+export * from "./InboxSearch";
+export * from "./InboxTotals";
+export * from "./OrganisationRates";
+export * from "./OrganisationToggles";

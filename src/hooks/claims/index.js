@@ -1,2 +1,16 @@
+export * from "./useClaim";
+export { useDeleteClaimMutation } from "./useClaimDrafts";
+export * from "./useClaimForm";
+export * from "./useClaimInbox";
+export {
+  useClaimableAssessmentsQuery,
+  useClaimsPrefetch,
+  useClaimsToReviewCount,
+  useDoctorClaims,
+  useDoctorClaimTotalsQuery,
+  useInboxTotalsQuery,
+} from "./useClaims";
+export * from "./useClaimTransitions";
 export * from "./useDownloadMutation";
 export * from "./useOrganisations";
+export * from "./useReceipts";

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { downloadFile } from "#services";
+import { CLAIM_EXPORT_URL, downloadFile } from "#services";
+import { toDateString } from "#utils";
 
 /**
  * Saves (website) or shares (phone) an authenticated download. The variables
@@ -8,4 +9,17 @@ import { downloadFile } from "#services";
  */
 export function useDownloadMutation(options) {
   return useMutation({ mutationFn: downloadFile, ...options });
+}
+
+/** The variables are the filters of the list of claims. */
+export function useExportClaimsMutation(options) {
+  return useMutation({
+    mutationFn: (params) =>
+      downloadFile({
+        url: CLAIM_EXPORT_URL,
+        params,
+        fileName: `claims-${toDateString()}.csv`,
+      }),
+    ...options,
+  });
 }

@@ -12,11 +12,12 @@ import { CURRENT_USER_QUERY_KEY, useCurrentUser } from "../shell";
 const organisationKeys = {
   all: ["organisations"],
   list: (filters) => ["organisations", "list", filters],
+  payersWithRates: ["organisations", "payersWithRates"],
   settings: ["organisations", "settings"],
 };
 
 /**
- * The whole directory, by name. Verified users also receive each payer's rates.
+ * The whole directory, by name.
  *
  * @param {{isPayer?: boolean}} [filters]
  */
@@ -25,6 +26,15 @@ export function useOrganisationsQuery(filters = {}) {
     queryKey: organisationKeys.list(filters),
     queryFn: () => listOrganisations(filters),
     meta: { persistence: "everywhere" },
+  });
+}
+
+/** Has its own key, because a list cached before verification holds no rates. */
+export function usePayersWithRatesQuery() {
+  return useQuery({
+    queryKey: organisationKeys.payersWithRates,
+    queryFn: () => listOrganisations({ isPayer: true }),
+    meta: { invalidatedBy: ["claim:changed"], persistence: "everywhere" },
   });
 }
 

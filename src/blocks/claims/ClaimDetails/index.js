@@ -1,0 +1,1 @@
+export { ClaimDetails } from "./ClaimDetails";

@@ -1,0 +1,1 @@
+export { ClaimFields } from "./ClaimFields";

@@ -1,0 +1,1 @@
+export { ClaimPane } from "./ClaimPane";

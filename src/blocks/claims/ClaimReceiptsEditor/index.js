@@ -1,0 +1,1 @@
+export { ClaimReceiptsEditor } from "./ClaimReceiptsEditor";

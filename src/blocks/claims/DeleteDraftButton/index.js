@@ -1,0 +1,1 @@
+export { DeleteDraftButton } from "./DeleteDraftButton";

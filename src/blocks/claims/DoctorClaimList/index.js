@@ -1,0 +1,1 @@
+export { DoctorClaimList } from "./DoctorClaimList";

@@ -1,0 +1,1 @@
+export { ExportClaimsButton } from "./ExportClaimsButton";

@@ -1,0 +1,2 @@
+export { InboxList } from "./InboxList";
+export { InboxTable } from "./InboxTable";

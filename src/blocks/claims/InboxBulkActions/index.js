@@ -1,0 +1,1 @@
+export { InboxBulkActions } from "./InboxBulkActions";

@@ -1,0 +1,1 @@
+export { InboxSearch } from "./InboxSearch";

@@ -1,0 +1,1 @@
+export { InboxTotals } from "./InboxTotals";

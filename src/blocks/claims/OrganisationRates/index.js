@@ -1,0 +1,1 @@
+export { OrganisationRates } from "./OrganisationRates";

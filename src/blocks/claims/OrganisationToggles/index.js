@@ -1,0 +1,1 @@
+export { OrganisationToggles } from "./OrganisationToggles";

@@ -1,0 +1,1 @@
+export { ReceiptRow } from "./ReceiptRow";

@@ -1,0 +1,1 @@
+export { ClaimAmounts } from "./ClaimAmounts";

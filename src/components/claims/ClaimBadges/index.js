@@ -1,0 +1,1 @@
+export { ClaimBadges } from "./ClaimBadges";

@@ -1,0 +1,1 @@
+export { ClaimHistory } from "./ClaimHistory";

@@ -1,0 +1,1 @@
+export { ClaimStatusBadge } from "./ClaimStatusBadge";

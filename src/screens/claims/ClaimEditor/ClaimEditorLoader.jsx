@@ -1,0 +1,42 @@
+import ReceiptPoundSterling from "lucide-react-native/icons/receipt-pound-sterling";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, QueryView, Screen } from "#components";
+import { usePayersWithRatesQuery } from "#hooks";
+import { isClaimEditable } from "#utils";
+
+import { ClaimScreen } from "../ClaimScreen";
+import { ClaimEditor } from "./ClaimEditor";
+
+/** Shows the editor once `query` and the payers have loaded. */
+export function ClaimEditorLoader({ title, query }) {
+  const { t } = useTranslation("claims");
+  const payersQuery = usePayersWithRatesQuery();
+  const claim = query.data;
+  // An editor that has opened stays open through its own submission.
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen && claim && (!claim.status || isClaimEditable(claim))) {
+    setIsOpen(true);
+  }
+
+  if (claim && !isOpen) {
+    return <ClaimScreen route={{ params: { claimId: claim.id } }} />;
+  }
+  if (claim && payersQuery.data) {
+    return <ClaimEditor title={title} claim={claim} payers={payersQuery.data} />;
+  }
+  return (
+    <Screen title={title}>
+      <QueryView query={claim ? payersQuery : query}>
+        {() => (
+          <EmptyState
+            icon={ReceiptPoundSterling}
+            title={t("editor.notClaimable")}
+            description={t("errors.assessment_not_claimable")}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

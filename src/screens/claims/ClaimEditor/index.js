@@ -1,0 +1,2 @@
+export { EditClaimScreen } from "./EditClaimScreen";
+export { NewClaimScreen } from "./NewClaimScreen";

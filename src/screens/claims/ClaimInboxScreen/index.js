@@ -1,0 +1,1 @@
+export { ClaimInboxScreen } from "./ClaimInboxScreen";

@@ -1,0 +1,1 @@
+export { DoctorClaimsScreen } from "./DoctorClaimsScreen";

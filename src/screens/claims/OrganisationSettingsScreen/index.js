@@ -1,0 +1,1 @@
+export { OrganisationSettingsScreen } from "./OrganisationSettingsScreen";

@@ -1,0 +1,1 @@
+export { ApproveClaimsSheet } from "./ApproveClaimsSheet";

@@ -1,0 +1,1 @@
+export { MarkClaimsPaidSheet } from "./MarkClaimsPaidSheet";

@@ -1,0 +1,1 @@
+export { PayerTotalsSheet } from "./PayerTotalsSheet";

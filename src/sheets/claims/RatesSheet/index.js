@@ -1,0 +1,1 @@
+export { RatesSheet } from "./RatesSheet";

@@ -1,0 +1,1 @@
+export { RejectClaimSheet } from "./RejectClaimSheet";

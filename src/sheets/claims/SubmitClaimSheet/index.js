@@ -1,0 +1,1 @@
+export { SubmitClaimSheet } from "./SubmitClaimSheet";
