@@ -5,7 +5,12 @@ import uuid from "react-native-uuid";
 import { getPageItems } from "#utils";
 
 import { useOutboxItems, useOutboxOverlay } from "../shell";
-import { getClaimQueryOptions, useClaimableAssessmentsQuery, useClaimsQuery, useDoctorClaims } from "./useClaims";
+import {
+  getClaimQueryOptions,
+  useClaimableAssessmentsQuery,
+  useClaimsQuery,
+  useDoctorClaims,
+} from "./useClaims";
 
 function applyQueuedReceipts(attachments, outboxItems) {
   const receiptById = new Map(attachments.map((item) => [item.id, item]));
@@ -24,7 +29,8 @@ export function useClaim(claimId, { isEnabled = true } = {}) {
   const outboxItems = useOutboxItems({ recordId: claimId });
   const query = useQuery({
     ...getClaimQueryOptions(claimId),
-    enabled: isEnabled && outboxItems.every(({ operation }) => operation === "update"),
+    enabled:
+      isEnabled && outboxItems.every(({ operation }) => operation === "update"),
   });
   const isAvailable = query.data && query.error?.code !== "not_found";
   const claim = useOutboxOverlay("claim", isAvailable ? [query.data] : []).find(
@@ -47,7 +53,10 @@ export function useClaimForAssessment(assessmentId) {
   const [newClaimId] = useState(() => uuid.v4());
   const claimableQuery = useClaimableAssessmentsQuery();
   const lookupQuery = useClaimsQuery({ assessmentId }, { gcTime: 0 });
-  const listedClaim = [...useDoctorClaims().claims, ...getPageItems(lookupQuery.data)].find(isMatch);
+  const listedClaim = [
+    ...useDoctorClaims().claims,
+    ...getPageItems(lookupQuery.data),
+  ].find(isMatch);
   const id = listedClaim?.id ?? newClaimId;
   const claimQuery = useClaim(id, { isEnabled: Boolean(listedClaim) });
 
@@ -63,5 +72,7 @@ export function useClaimForAssessment(assessmentId) {
   const unsettledQuery = [claimableQuery, lookupQuery].find(
     (query) => !query.isSuccess || query.isFetching
   );
-  return unsettledQuery ? { ...unsettledQuery, data: undefined } : { data: null };
+  return unsettledQuery
+    ? { ...unsettledQuery, data: undefined }
+    : { data: null };
 }

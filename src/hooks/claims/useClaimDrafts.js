@@ -3,7 +3,12 @@ import { i18n } from "#locales";
 import { claimRequests } from "#services";
 import { formatClaimTitle, joinDetails } from "#utils";
 
-import { useDiscardOutboxItemMutation, useOutboxItems, useOutboxMutation, useServices } from "../shell";
+import {
+  useDiscardOutboxItemMutation,
+  useOutboxItems,
+  useOutboxMutation,
+  useServices,
+} from "../shell";
 import { claimKeys } from "./useClaims";
 
 function createClaimWrite(claim, name, fields) {
@@ -103,7 +108,10 @@ export function useSaveReceipts(claim) {
       );
     const isRemoved = ({ id }) => removedReceiptIds.includes(id);
     // Removals go first, so that a replacement stays within the count limit.
-    await applyToEach(claim.attachments?.filter(isRemoved) ?? [], removeReceipt);
+    await applyToEach(
+      claim.attachments?.filter(isRemoved) ?? [],
+      removeReceipt
+    );
     await applyToEach(addedFiles, addMutation.mutateAsync);
     return refusals;
   };

@@ -60,7 +60,11 @@ export function useClaimForm(claim, payers) {
       await saveMutation.mutateAsync({ fields, derivedFields });
       const newRefusals = await saveReceipts(addedFiles, removedReceiptIds);
       setRefusals(newRefusals);
-      form.reset({ ...form.getValues(), addedFiles: [], removedReceiptIds: [] });
+      form.reset({
+        ...form.getValues(),
+        addedFiles: [],
+        removedReceiptIds: [],
+      });
       if (newRefusals.length === 0) onSavedRef.current();
     },
   });

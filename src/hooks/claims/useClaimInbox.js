@@ -42,7 +42,8 @@ export function useClaimInbox() {
   return {
     ...view,
     filterParams,
-    filterCount: Object.values(filters).filter((value) => value !== null).length,
+    filterCount: Object.values(filters).filter((value) => value !== null)
+      .length,
     query,
     claims: getPageItems(query.data),
     selection,

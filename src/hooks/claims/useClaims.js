@@ -1,8 +1,4 @@
-import {
-  useInfiniteQuery,
-  useQueries,
-  useQuery,
-} from "@tanstack/react-query";
+import { useInfiniteQuery, useQueries, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import {

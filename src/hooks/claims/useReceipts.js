@@ -1,6 +1,11 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
-import { downloadFile, fetchDataUrl, getReceiptUrl, pickFiles } from "#services";
+import {
+  downloadFile,
+  fetchDataUrl,
+  getReceiptUrl,
+  pickFiles,
+} from "#services";
 import { isImageReceipt, MINUTE_MS } from "#utils";
 
 import { useServices } from "../shell";

@@ -40,7 +40,10 @@ export function useBulkOutcome(action, claims, onClose) {
   }
 
   const sheetProps = refusals.length > 0 && {
-    title: t(`${action}.partlyDone`, { count, doneCount: count - refusals.length }),
+    title: t(`${action}.partlyDone`, {
+      count,
+      doneCount: count - refusals.length,
+    }),
     children: refusals.map(renderRefusal),
     footer: <Button label={t("actions.done")} onPress={() => onClose()} />,
     onClose,

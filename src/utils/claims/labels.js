@@ -28,7 +28,9 @@ export function formatPoundsInput(pence) {
 
 /** Explains a refused decision, naming the person who changed the claim first. */
 export function getDecisionErrorMessage(code, latestChange) {
-  const isConflict = ["invalid_claim_transition", "stale_version"].includes(code);
+  const isConflict = ["invalid_claim_transition", "stale_version"].includes(
+    code
+  );
   if (!isConflict || !latestChange) return getErrorMessage({ code });
   const { status, byUserName, at } = latestChange;
   return i18n.t(`claims:conflicts.${status}`, {

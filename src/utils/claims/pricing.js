@@ -24,7 +24,10 @@ export function findEffectiveRates(schedules = [], instant) {
   );
 }
 
-export function calculateClaimAmounts(rates, { feeType, miles, expensesPence }) {
+export function calculateClaimAmounts(
+  rates,
+  { feeType, miles, expensesPence }
+) {
   const feePence = rates?.feeRates[feeType] ?? 0;
   const mileageRatePence = rates?.mileageRatePence ?? 0;
   const mileagePence = calculateMileagePence(miles, mileageRatePence);

@@ -5,13 +5,25 @@ import { useTranslation } from "react-i18next";
 
 import { Button, IconText, Row, showToast } from "#components";
 import { useCurrentUser, useStartClaimReviewMutation } from "#hooks";
-import { ApproveClaimsSheet, MarkClaimsPaidSheet, RejectClaimSheet } from "#sheets";
-import { getDecisionErrorMessage, isClaimEditable, isClaimUndecided } from "#utils";
+import {
+  ApproveClaimsSheet,
+  MarkClaimsPaidSheet,
+  RejectClaimSheet,
+} from "#sheets";
+import {
+  getDecisionErrorMessage,
+  isClaimEditable,
+  isClaimUndecided,
+} from "#utils";
 
 /** What the signed-in user can do with a claim, or what happens to it next. */
 export function ClaimActions({ claim }) {
   const isAdmin = useCurrentUser().role === "admin";
-  return isAdmin ? <AdminActions claim={claim} /> : <DoctorActions claim={claim} />;
+  return isAdmin ? (
+    <AdminActions claim={claim} />
+  ) : (
+    <DoctorActions claim={claim} />
+  );
 }
 
 function DoctorActions({ claim }) {
@@ -39,17 +51,39 @@ function AdminActions({ claim }) {
       {claim.status === "submitted" && <StartReviewButton claim={claim} />}
       {isClaimUndecided(claim) && (
         <Row>
-          <Button isFlexible variant="dangerOutline" label={t("reject.action")} onPress={() => openSheet("reject")} />
-          <Button isFlexible variant="tonal" label={t("approve.action")} onPress={() => openSheet("approve")} />
+          <Button
+            isFlexible
+            variant="dangerOutline"
+            label={t("reject.action")}
+            onPress={() => openSheet("reject")}
+          />
+          <Button
+            isFlexible
+            variant="tonal"
+            label={t("approve.action")}
+            onPress={() => openSheet("approve")}
+          />
         </Row>
       )}
       {claim.status === "approved" && (
-        <Button variant="tonal" label={t("pay.action")} onPress={() => openSheet("pay")} />
+        <Button
+          variant="tonal"
+          label={t("pay.action")}
+          onPress={() => openSheet("pay")}
+        />
       )}
-      {["rejected", "paid"].includes(claim.status) && <NextStep status={claim.status} />}
-      {sheet?.name === "reject" && <RejectClaimSheet claim={sheet.claim} onClose={closeSheet} />}
-      {sheet?.name === "approve" && <ApproveClaimsSheet claims={[sheet.claim]} onClose={closeSheet} />}
-      {sheet?.name === "pay" && <MarkClaimsPaidSheet claims={[sheet.claim]} onClose={closeSheet} />}
+      {["rejected", "paid"].includes(claim.status) && (
+        <NextStep status={claim.status} />
+      )}
+      {sheet?.name === "reject" && (
+        <RejectClaimSheet claim={sheet.claim} onClose={closeSheet} />
+      )}
+      {sheet?.name === "approve" && (
+        <ApproveClaimsSheet claims={[sheet.claim]} onClose={closeSheet} />
+      )}
+      {sheet?.name === "pay" && (
+        <MarkClaimsPaidSheet claims={[sheet.claim]} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -1,7 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Button, Card, ClaimAmounts, ClaimHistory, Divider } from "#components";
+import {
+  AppText,
+  Button,
+  Card,
+  ClaimAmounts,
+  ClaimHistory,
+  Divider,
+} from "#components";
 
 import { ReceiptRow } from "../ReceiptRow";
 import { ClaimHeader } from "./ClaimHeader";
@@ -39,7 +46,12 @@ export function ClaimDetails({ claim, Section = Card }) {
             {t("history.title")}
           </AppText>
           <ClaimHistory history={claim.history} />
-          <Button isCompact variant="secondary" label={t("history.full")} onPress={openActivity} />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t("history.full")}
+            onPress={openActivity}
+          />
         </Section>
       )}
     </>

@@ -1,7 +1,15 @@
 import Landmark from "lucide-react-native/icons/landmark";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Avatar, ClaimStatusBadge, Column, IconCircle, Row, SyncBadge } from "#components";
+import {
+  AppText,
+  Avatar,
+  ClaimStatusBadge,
+  Column,
+  IconCircle,
+  Row,
+  SyncBadge,
+} from "#components";
 import { useCurrentUser } from "#hooks";
 import { formatDate, formatDoctorName, formatTime } from "#utils";
 
@@ -20,7 +28,10 @@ export function ClaimHeader({ claim }) {
             {isAdmin ? formatDoctorName(doctorName) : claim.payingOrgName}
           </AppText>
           <AppText variant="secondary" color="textMuted">
-            {t("detail.attended", { date: formatDate(assessedAt), time: formatTime(assessedAt) })}
+            {t("detail.attended", {
+              date: formatDate(assessedAt),
+              time: formatTime(assessedAt),
+            })}
           </AppText>
         </Column>
         <Row gap="xs" canWrap>

@@ -17,10 +17,18 @@ export function ClaimNotices({ claim }) {
   return (
     <>
       {claim.status === "rejected" && (
-        <Banner tone="danger" title={t("detail.rejectionReason")} message={claim.rejectionReason} />
+        <Banner
+          tone="danger"
+          title={t("detail.rejectionReason")}
+          message={claim.rejectionReason}
+        />
       )}
       {claim.flags?.map((flag) => (
-        <Banner key={flag} tone="warning" message={t(`flags.${flag}.explanation`, evidence)} />
+        <Banner
+          key={flag}
+          tone="warning"
+          message={t(`flags.${flag}.explanation`, evidence)}
+        />
       ))}
     </>
   );

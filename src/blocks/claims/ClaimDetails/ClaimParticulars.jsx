@@ -17,5 +17,7 @@ export function ClaimParticulars({ claim }) {
 
   return Object.entries(values)
     .filter(([, value]) => value)
-    .map(([name, value]) => <DetailRow key={name} label={t(`fields.${name}`)} value={value} />);
+    .map(([name, value]) => (
+      <DetailRow key={name} label={t(`fields.${name}`)} value={value} />
+    ));
 }

@@ -1,16 +1,25 @@
 import { useTranslation } from "react-i18next";
 
-import { Card, ChipGroupField, MoneyField, Row, SelectField, TextField } from "#components";
+import {
+  Card,
+  ChipGroupField,
+  MoneyField,
+  Row,
+  SelectField,
+  TextField,
+} from "#components";
 import { formatPence, joinDetails } from "#utils";
 
 /** The payer, fee, miles and expenses of `editor`, a result of useClaimForm. */
 export function ClaimFields({ editor, payers, isNew, onSubmit }) {
   const { t } = useTranslation("claims");
   const { control } = editor.form;
-  const feeOptions = Object.entries(editor.rates?.feeRates ?? {}).map(([value, pence]) => ({
-    value,
-    label: joinDetails(value, formatPence(pence)),
-  }));
+  const feeOptions = Object.entries(editor.rates?.feeRates ?? {}).map(
+    ([value, pence]) => ({
+      value,
+      label: joinDetails(value, formatPence(pence)),
+    })
+  );
 
   return (
     <>
@@ -22,7 +31,10 @@ export function ClaimFields({ editor, payers, isNew, onSubmit }) {
             name="miles"
             label={t("editor.miles")}
             hint={t("editor.milesHint")}
-            suffix={editor.rates && t("editor.mileageRate", { rate: editor.rates.mileageRatePence })}
+            suffix={
+              editor.rates &&
+              t("editor.mileageRate", { rate: editor.rates.mileageRatePence })
+            }
             placeholder="0"
             inputMode="decimal"
             autoFocus={isNew}

@@ -13,7 +13,12 @@ import { ClaimDetails } from "../ClaimDetails";
 export function ClaimPane({ claimId }) {
   const { t } = useTranslation("claims");
   return (
-    <Card role="region" aria-label={t("detail.title")} gap="none" style={styles.card}>
+    <Card
+      role="region"
+      aria-label={t("detail.title")}
+      gap="none"
+      style={styles.card}
+    >
       {claimId ? (
         <OpenClaim key={claimId} claimId={claimId} />
       ) : (

@@ -5,7 +5,14 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet } from "react-native";
 
-import { Banner, Button, Card, ErrorBanner, FieldFrame, Row } from "#components";
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  FieldFrame,
+  Row,
+} from "#components";
 import { usePickFilesMutation } from "#hooks";
 import { spacing } from "#styles";
 import { getErrorMessage } from "#utils";

@@ -21,7 +21,11 @@ export function DeleteDraftButton({ claim, onDelete }) {
 
   return (
     <>
-      <IconButton icon={Trash2} label={t("deleteDraft.action")} onPress={sheet.open} />
+      <IconButton
+        icon={Trash2}
+        label={t("deleteDraft.action")}
+        onPress={sheet.open}
+      />
       <ConfirmSheet
         isDestructive
         title={t("deleteDraft.title")}

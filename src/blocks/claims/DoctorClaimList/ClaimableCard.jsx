@@ -17,7 +17,9 @@ export function ClaimableCard({ assessment, onStart }) {
           isCompact
           variant="tonal"
           label={t("startClaim")}
-          aria-label={t("startClaimFor", { title: formatClaimTitle(assessment) })}
+          aria-label={t("startClaimFor", {
+            title: formatClaimTitle(assessment),
+          })}
           onPress={onStart}
         />
       </Row>

@@ -1,4 +1,12 @@
-import { AppText, Banner, Card, ClaimStatusBadge, Column, Row, SyncBadge } from "#components";
+import {
+  AppText,
+  Banner,
+  Card,
+  ClaimStatusBadge,
+  Column,
+  Row,
+  SyncBadge,
+} from "#components";
 import { formatPence } from "#utils";
 
 import { ClaimHeading } from "./ClaimHeading";
@@ -19,7 +27,9 @@ export function DoctorClaimCard({ claim, isSelected, onPress }) {
           )}
         </Column>
       </Row>
-      {claim.status === "rejected" && <Banner tone="danger" message={claim.rejectionReason} />}
+      {claim.status === "rejected" && (
+        <Banner tone="danger" message={claim.rejectionReason} />
+      )}
     </Card>
   );
 }

@@ -2,7 +2,11 @@ import ReceiptPoundSterling from "lucide-react-native/icons/receipt-pound-sterli
 import { useTranslation } from "react-i18next";
 
 import { EmptyState, PagedList, SectionHeader } from "#components";
-import { useClaimableAssessmentsQuery, useDoctorClaims, useRefetchClaims } from "#hooks";
+import {
+  useClaimableAssessmentsQuery,
+  useDoctorClaims,
+  useRefetchClaims,
+} from "#hooks";
 import { buildClaimRows } from "#utils";
 
 import { ClaimableCard } from "./ClaimableCard";
@@ -21,7 +25,11 @@ export function DoctorClaimList({ selectedId, onOpenClaim, onStartClaim }) {
     return type === "assessment" ? (
       <ClaimableCard assessment={item} onStart={() => onStartClaim(id)} />
     ) : (
-      <DoctorClaimCard claim={item} isSelected={id === selectedId} onPress={() => onOpenClaim(item)} />
+      <DoctorClaimCard
+        claim={item}
+        isSelected={id === selectedId}
+        onPress={() => onOpenClaim(item)}
+      />
     );
   }
 
@@ -33,7 +41,11 @@ export function DoctorClaimList({ selectedId, onOpenClaim, onStartClaim }) {
       renderItem={renderRow}
       header={claims.length > 0 && <DoctorTotals />}
       empty={
-        <EmptyState icon={ReceiptPoundSterling} title={t("empty.title")} description={t("empty.doctor")} />
+        <EmptyState
+          icon={ReceiptPoundSterling}
+          title={t("empty.title")}
+          description={t("empty.doctor")}
+        />
       }
     />
   );

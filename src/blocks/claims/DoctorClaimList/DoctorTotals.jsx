@@ -17,7 +17,10 @@ export function DoctorTotals() {
     <>
       <Card onPress={payerCount > 0 ? sheet.open : undefined}>
         <Row gap="lg" align="stretch">
-          <Total label={t("totals.awaiting")} pence={totals.awaitingPaymentPence}>
+          <Total
+            label={t("totals.awaiting")}
+            pence={totals.awaitingPaymentPence}
+          >
             {payerCount > 0 && (
               <AppText variant="badge" color="primary">
                 {t("totals.byPayer")}

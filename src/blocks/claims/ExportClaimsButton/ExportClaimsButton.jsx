@@ -20,7 +20,12 @@ export function ExportClaimsButton({ filterParams }) {
   };
 
   return isWideLayout || isPending ? (
-    <Button isCompact variant="secondary" isLoading={isPending} {...buttonProps} />
+    <Button
+      isCompact
+      variant="secondary"
+      isLoading={isPending}
+      {...buttonProps}
+    />
   ) : (
     <IconButton {...buttonProps} />
   );

@@ -10,7 +10,10 @@ export function ClaimCheckbox({ claim, selection }) {
     <View style={styles.target}>
       <Checkbox
         isLabelHidden
-        label={t("inbox.selectClaim", { reference: claim.reference, name: formatDoctorName(claim.doctorName) })}
+        label={t("inbox.selectClaim", {
+          reference: claim.reference,
+          name: formatDoctorName(claim.doctorName),
+        })}
         value={selection.isSelected(claim)}
         onChange={() => selection.toggleClaim(claim)}
       />

@@ -10,19 +10,33 @@ export function EmptyInbox({ inbox }) {
 
   if (!inbox.search && inbox.filterCount === 0) {
     return (
-      <EmptyState icon={ReceiptPoundSterling} title={t("empty.title")} description={t(`empty.${inbox.queue}`)} />
+      <EmptyState
+        icon={ReceiptPoundSterling}
+        title={t("empty.title")}
+        description={t(`empty.${inbox.queue}`)}
+      />
     );
   }
   return (
-    <EmptyState icon={SearchX} title={t("empty.title")} description={t("empty.filtered")}>
+    <EmptyState
+      icon={SearchX}
+      title={t("empty.title")}
+      description={t("empty.filtered")}
+    >
       {inbox.queue === "all" ? (
         <Button
           variant="tonal"
           label={t("empty.clearFilters")}
-          onPress={() => inbox.updateView({ search: "", filters: EMPTY_INBOX_FILTERS })}
+          onPress={() =>
+            inbox.updateView({ search: "", filters: EMPTY_INBOX_FILTERS })
+          }
         />
       ) : (
-        <Button variant="tonal" label={t("empty.searchAll")} onPress={() => inbox.selectQueue("all")} />
+        <Button
+          variant="tonal"
+          label={t("empty.searchAll")}
+          onPress={() => inbox.selectQueue("all")}
+        />
       )}
     </EmptyState>
   );

@@ -1,6 +1,14 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText, Card, ClaimBadges, Column, PagedList, Row, Touchable } from "#components";
+import {
+  AppText,
+  Card,
+  ClaimBadges,
+  Column,
+  PagedList,
+  Row,
+  Touchable,
+} from "#components";
 import { useRefetchClaims } from "#hooks";
 import { spacing } from "#styles";
 import {
@@ -26,7 +34,11 @@ export function InboxList({ inbox, onOpenClaim }) {
     <>
       <InboxTotals />
       <InboxSearch inbox={inbox} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
         <View style={styles.tabs}>
           <QueueTabs inbox={inbox} isStretched />
         </View>
@@ -36,7 +48,9 @@ export function InboxList({ inbox, onOpenClaim }) {
 
   const renderClaim = (claim) => (
     <Card style={styles.card}>
-      {isWorkQueue(inbox.queue) && <ClaimCheckbox claim={claim} selection={inbox.selection} />}
+      {isWorkQueue(inbox.queue) && (
+        <ClaimCheckbox claim={claim} selection={inbox.selection} />
+      )}
       <Touchable onPress={() => onOpenClaim(claim)} style={styles.summary}>
         <ClaimSummary claim={claim} />
       </Touchable>
@@ -61,7 +75,9 @@ function ClaimSummary({ claim }) {
     <>
       <Row align="flex-start">
         <Column gap="none" isFlexible>
-          <AppText variant="subheading">{formatDoctorName(claim.doctorName)}</AppText>
+          <AppText variant="subheading">
+            {formatDoctorName(claim.doctorName)}
+          </AppText>
           <AppText variant="secondary" color="textMuted">
             {formatClaimTitle(claim)}
           </AppText>

@@ -22,14 +22,22 @@ export function InboxTable({ inbox, openClaimId, onOpenClaim }) {
   const isSelectable = isWorkQueue(inbox.queue);
   const createSortableColumn = (sort, name) => ({
     key: sort,
-    title: <SortButton inbox={inbox} sort={sort} title={t(`inbox.columns.${name}`)} />,
+    title: (
+      <SortButton
+        inbox={inbox}
+        sort={sort}
+        title={t(`inbox.columns.${name}`)}
+      />
+    ),
   });
 
   const columns = [
     isSelectable && {
       key: "selection",
       width: 24,
-      renderCell: (claim) => <ClaimCheckbox claim={claim} selection={inbox.selection} />,
+      renderCell: (claim) => (
+        <ClaimCheckbox claim={claim} selection={inbox.selection} />
+      ),
     },
     {
       ...createSortableColumn("doctorName", "doctor"),
@@ -62,7 +70,10 @@ export function InboxTable({ inbox, openClaimId, onOpenClaim }) {
       renderCell: (claim) => <ClaimBadges claim={claim} />,
     },
     {
-      ...createSortableColumn("submittedAt", isSelectable ? "waiting" : "submitted"),
+      ...createSortableColumn(
+        "submittedAt",
+        isSelectable ? "waiting" : "submitted"
+      ),
       width: isSelectable ? 68 : 88,
       renderCell: (claim) => (
         <AppText variant="secondary" color="textMuted">

@@ -9,7 +9,10 @@ export function QueueTabs({ inbox, isStretched }) {
     <SegmentedControl
       label={t("inbox.queue")}
       isStretched={isStretched}
-      options={INBOX_QUEUES.map((value) => ({ value, label: t(`inbox.queues.${value}`) }))}
+      options={INBOX_QUEUES.map((value) => ({
+        value,
+        label: t(`inbox.queues.${value}`),
+      }))}
       value={inbox.queue}
       onChange={inbox.selectQueue}
     />

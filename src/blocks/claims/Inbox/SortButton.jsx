@@ -23,11 +23,22 @@ export function SortButton({ inbox, sort, title }) {
       <AppText variant="badge" color={isActive ? "text" : "textMuted"}>
         {title}
       </AppText>
-      {isActive && <Icon icon={inbox.order === "asc" ? ArrowUp : ArrowDown} color="text" size={14} />}
+      {isActive && (
+        <Icon
+          icon={inbox.order === "asc" ? ArrowUp : ArrowDown}
+          color="text"
+          size={14}
+        />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 32, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  button: {
+    minHeight: 32,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
 });

@@ -14,7 +14,9 @@ export function InboxBulkActions({ inbox: { queue, selection }, style }) {
   // The sheet keeps its claims while the list changes behind it.
   const [sheetClaims, setSheetClaims] = useState(null);
   const [action, ActionSheet] =
-    queue === "approved" ? ["pay", MarkClaimsPaidSheet] : ["approve", ApproveClaimsSheet];
+    queue === "approved"
+      ? ["pay", MarkClaimsPaidSheet]
+      : ["approve", ApproveClaimsSheet];
   const count = selection.claims.length;
 
   const total = formatPence(sumClaimTotals(selection.claims));
@@ -48,7 +50,12 @@ export function InboxBulkActions({ inbox: { queue, selection }, style }) {
           <Button isCompact style={styles.action} {...buttonProps} />
         </Row>
       )}
-      {sheetClaims && <ActionSheet claims={sheetClaims} onClose={() => setSheetClaims(null)} />}
+      {sheetClaims && (
+        <ActionSheet
+          claims={sheetClaims}
+          onClose={() => setSheetClaims(null)}
+        />
+      )}
     </>
   );
 }

@@ -24,7 +24,9 @@ export function InboxSearch({ inbox, style }) {
         count={inbox.filterCount}
         onPress={sheet.open}
       />
-      {sheet.isOpen && <InboxFiltersSheet inbox={inbox} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <InboxFiltersSheet inbox={inbox} onClose={sheet.close} />
+      )}
     </Row>
   );
 }

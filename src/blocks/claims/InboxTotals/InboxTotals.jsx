@@ -27,8 +27,15 @@ export function InboxTotals() {
       {isWideLayout && (
         <StatCard
           label={t("inbox.totals.timeToPay")}
-          value={hasPayments ? t("time.days", { count: totals.medianDaysToPay }) : MISSING_VALUE}
-          detail={hasPayments && t("inbox.totals.sample", { count: totals.recentPaymentCount })}
+          value={
+            hasPayments
+              ? t("time.days", { count: totals.medianDaysToPay })
+              : MISSING_VALUE
+          }
+          detail={
+            hasPayments &&
+            t("inbox.totals.sample", { count: totals.recentPaymentCount })
+          }
         />
       )}
     </Row>

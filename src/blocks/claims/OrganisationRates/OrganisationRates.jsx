@@ -16,7 +16,13 @@ export function OrganisationRates({ schedules }) {
   const currentIndex = schedules.indexOf(current);
   const earlierSchedules = schedules.slice(currentIndex + 1);
   const renderCards = (items, period) =>
-    items.map((rates) => <RateScheduleCard key={rates.effectiveFrom} rates={rates} period={period} />);
+    items.map((rates) => (
+      <RateScheduleCard
+        key={rates.effectiveFrom}
+        rates={rates}
+        period={period}
+      />
+    ));
 
   return (
     <>
@@ -25,13 +31,19 @@ export function OrganisationRates({ schedules }) {
         <RateScheduleCard rates={current} period="current" />
       ) : (
         <Card>
-          <EmptyState icon={PoundSterling} title={t("rates.emptyTitle")} description={t("rates.emptyDescription")}>
+          <EmptyState
+            icon={PoundSterling}
+            title={t("rates.emptyTitle")}
+            description={t("rates.emptyDescription")}
+          >
             <Button label={t("rates.set")} onPress={firstRatesSheet.open} />
           </EmptyState>
         </Card>
       )}
       {renderCards(schedules.slice(0, currentIndex).reverse(), "scheduled")}
-      {earlierSchedules.length > 0 && <SectionHeader title={t("rates.earlierTitle")} />}
+      {earlierSchedules.length > 0 && (
+        <SectionHeader title={t("rates.earlierTitle")} />
+      )}
       {renderCards(earlierSchedules, "earlier")}
       {firstRatesSheet.isOpen && <RatesSheet onClose={firstRatesSheet.close} />}
     </>

@@ -1,6 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import { AppText, Badge, Button, Card, Column, ConfirmSheet, Divider, RateList, Row } from "#components";
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  Column,
+  ConfirmSheet,
+  Divider,
+  RateList,
+  Row,
+} from "#components";
 import { useDeleteFutureRatesMutation, useDisclosure } from "#hooks";
 import { RatesSheet } from "#sheets";
 import { formatDate, formatLongDate } from "#utils";
@@ -20,26 +30,51 @@ export function RateScheduleCard({ rates, period }) {
           <AppText variant="subheading">{t("rates.from", { date })}</AppText>
           {Boolean(rates.updatedByName) && (
             <AppText variant="secondary" color="textMuted">
-              {t("rates.setBy", { name: rates.updatedByName, date: formatDate(rates.updatedAt) })}
+              {t("rates.setBy", {
+                name: rates.updatedByName,
+                date: formatDate(rates.updatedAt),
+              })}
             </AppText>
           )}
         </Column>
         {period !== "earlier" && (
-          <Badge label={t(`rates.${period}`)} tone={period === "current" ? "success" : "accent"} />
+          <Badge
+            label={t(`rates.${period}`)}
+            tone={period === "current" ? "success" : "accent"}
+          />
         )}
       </Row>
       <Divider />
       <RateList rates={rates} />
       {period === "current" && (
-        <Button isCompact variant="tonal" label={t("rates.change")} onPress={editSheet.open} />
+        <Button
+          isCompact
+          variant="tonal"
+          label={t("rates.change")}
+          onPress={editSheet.open}
+        />
       )}
       {period === "scheduled" && (
         <Row>
-          <Button isCompact isFlexible variant="dangerOutline" label={t("actions.delete")} onPress={deleteSheet.open} />
-          <Button isCompact isFlexible variant="secondary" label={t("actions.edit")} onPress={editSheet.open} />
+          <Button
+            isCompact
+            isFlexible
+            variant="dangerOutline"
+            label={t("actions.delete")}
+            onPress={deleteSheet.open}
+          />
+          <Button
+            isCompact
+            isFlexible
+            variant="secondary"
+            label={t("actions.edit")}
+            onPress={editSheet.open}
+          />
         </Row>
       )}
-      {editSheet.isOpen && <RatesSheet rates={rates} onClose={editSheet.close} />}
+      {editSheet.isOpen && (
+        <RatesSheet rates={rates} onClose={editSheet.close} />
+      )}
       <ConfirmSheet
         isDestructive
         title={t("rates.deleteTitle")}

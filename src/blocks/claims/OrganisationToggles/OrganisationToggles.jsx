@@ -50,7 +50,11 @@ export function OrganisationToggles({ settings }) {
           title={t(`settings.${toggleToConfirm.name}.confirmTitle`)}
           description={t(`settings.${toggleToConfirm.name}.consequence`)}
           confirmLabel={t(`settings.${toggleToConfirm.name}.confirm`)}
-          onConfirm={() => mutation.mutateAsync({ [toggleToConfirm.name]: toggleToConfirm.restrictiveValue })}
+          onConfirm={() =>
+            mutation.mutateAsync({
+              [toggleToConfirm.name]: toggleToConfirm.restrictiveValue,
+            })
+          }
           onClose={() => setToggleToConfirm(null)}
         />
       )}

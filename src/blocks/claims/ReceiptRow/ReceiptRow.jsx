@@ -5,7 +5,15 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Column, Icon, IconButton, Row, SyncBadge, Touchable } from "#components";
+import {
+  AppText,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  SyncBadge,
+  Touchable,
+} from "#components";
 import { useDisclosure, useReceiptImageQuery } from "#hooks";
 import { ReceiptSheet } from "#sheets";
 import { radii, spacing, useColors } from "#styles";
@@ -20,10 +28,24 @@ export function ReceiptRow({ claimId, receipt, onRemove }) {
 
   return (
     <Row gap="none" style={[styles.row, { borderColor: colors.border }]}>
-      <Touchable aria-label={t("receipts.view", { fileName })} onPress={preview.open} style={styles.button}>
-        <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
+      <Touchable
+        aria-label={t("receipts.view", { fileName })}
+        onPress={preview.open}
+        style={styles.button}
+      >
+        <View
+          aria-hidden
+          style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
+        >
           <Icon icon={FileText} />
-          {uri && <Image source={{ uri }} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
+          {uri && (
+            <Image
+              source={{ uri }}
+              alt=""
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
         <Column gap="none" isFlexible>
           <AppText numberOfLines={1} ellipsizeMode="middle">
@@ -42,7 +64,13 @@ export function ReceiptRow({ claimId, receipt, onRemove }) {
           onPress={onRemove}
         />
       )}
-      {preview.isOpen && <ReceiptSheet claimId={claimId} receipt={receipt} onClose={preview.close} />}
+      {preview.isOpen && (
+        <ReceiptSheet
+          claimId={claimId}
+          receipt={receipt}
+          onClose={preview.close}
+        />
+      )}
     </Row>
   );
 }

@@ -17,7 +17,10 @@ export function ClaimAmounts({ claim }) {
       />
       <DetailRow
         isTabular
-        label={t("amounts.mileage", { count: claim.miles, rate: claim.mileageRatePence })}
+        label={t("amounts.mileage", {
+          count: claim.miles,
+          rate: claim.mileageRatePence,
+        })}
         value={formatPence(claim.mileagePence)}
       />
       {claim.expensesPence > 0 && (
@@ -27,7 +30,11 @@ export function ClaimAmounts({ claim }) {
           value={formatPence(claim.expensesPence)}
         />
       )}
-      <DetailRow isTotal label={t("amounts.total")} value={formatPence(claim.totalPence)} />
+      <DetailRow
+        isTotal
+        label={t("amounts.total")}
+        value={formatPence(claim.totalPence)}
+      />
     </Column>
   );
 }

@@ -12,7 +12,12 @@ export function ClaimBadges({ claim }) {
     <Row gap="xs" canWrap>
       <ClaimStatusBadge status={claim.status} />
       {claim.flags.map((flag) => (
-        <Badge key={flag} tone="warning" icon={Flag} label={t(`flags.${flag}.label`)} />
+        <Badge
+          key={flag}
+          tone="warning"
+          icon={Flag}
+          label={t(`flags.${flag}.label`)}
+        />
       ))}
     </Row>
   );

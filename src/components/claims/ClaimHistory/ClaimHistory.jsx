@@ -34,14 +34,18 @@ function HistoryEntry({ entry, isLatest, isEarliest }) {
   const { t } = useTranslation("claims");
   const colors = useColors();
   const { status, at, byUserName, amounts, reason } = entry;
-  const name = DOCTOR_STATUSES.includes(status) ? formatDoctorName(byUserName) : byUserName;
+  const name = DOCTOR_STATUSES.includes(status)
+    ? formatDoctorName(byUserName)
+    : byUserName;
   const markerColor = isLatest ? colors.primary : colors.inputBorder;
 
   return (
     <Row role="listitem" gap="md" align="stretch">
       <Column gap="xs" align="center">
         <View style={[styles.marker, { backgroundColor: markerColor }]} />
-        {!isEarliest && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+        {!isEarliest && (
+          <View style={[styles.line, { backgroundColor: colors.border }]} />
+        )}
       </Column>
       <Column gap="none" isFlexible style={!isEarliest && styles.spaced}>
         <AppText variant="label">{t(`history.${status}`)}</AppText>
@@ -55,12 +59,16 @@ function HistoryEntry({ entry, isLatest, isEarliest }) {
               amounts.feeType,
               t("amounts.miles", { count: amounts.miles }),
               amounts.expensesPence > 0 &&
-                t("history.expenses", { amount: formatPence(amounts.expensesPence) })
+                t("history.expenses", {
+                  amount: formatPence(amounts.expensesPence),
+                })
             )}
           </AppText>
         )}
         {Boolean(reason) && (
-          <AppText variant="secondary">{t("history.reason", { reason })}</AppText>
+          <AppText variant="secondary">
+            {t("history.reason", { reason })}
+          </AppText>
         )}
       </Column>
     </Row>

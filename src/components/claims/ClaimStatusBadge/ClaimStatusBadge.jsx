@@ -13,5 +13,7 @@ const TONE_BY_STATUS = {
 
 export function ClaimStatusBadge({ status }) {
   const { t } = useTranslation("claims");
-  return <Badge label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />;
+  return (
+    <Badge label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+  );
 }

@@ -11,7 +11,12 @@ export function RateList({ rates }) {
   return (
     <Column gap="sm">
       {Object.entries(rates.feeRates).map(([feeType, pence]) => (
-        <DetailRow key={feeType} isTabular label={feeType} value={formatPence(pence)} />
+        <DetailRow
+          key={feeType}
+          isTabular
+          label={feeType}
+          value={formatPence(pence)}
+        />
       ))}
       <DetailRow
         label={t("rates.mileage")}

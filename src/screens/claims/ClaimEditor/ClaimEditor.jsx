@@ -1,11 +1,26 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ClaimFields, ClaimReceiptsEditor, DeleteDraftButton } from "#blocks";
-import { Banner, Button, DetailRow, DiscardGuard, ErrorBanner, Row, Screen, showToast } from "#components";
+import {
+  Banner,
+  Button,
+  DetailRow,
+  DiscardGuard,
+  ErrorBanner,
+  Row,
+  Screen,
+  showToast,
+} from "#components";
 import { useClaimForm, useDisclosure } from "#hooks";
 import { SubmitClaimSheet } from "#sheets";
-import { formatClaimSubtitle, formatClaimTitle, formatPence, joinDetails } from "#utils";
+import {
+  formatClaimSubtitle,
+  formatClaimTitle,
+  formatPence,
+  joinDetails,
+} from "#utils";
 
 /** Edits `claim`: a draft, a rejected claim, or a claimable assessment with an id. */
 export function ClaimEditor({ title, claim, payers }) {
@@ -14,11 +29,15 @@ export function ClaimEditor({ title, claim, payers }) {
   const editor = useClaimForm(claim, payers);
   const summary = useDisclosure();
   const { form } = editor;
+  const [isClosing, setIsClosing] = useState(false);
+  const closeEditor = () => setIsClosing(true);
 
-  function closeEditor() {
+  // Navigates in an effect, so that the discard guard has already unmounted.
+  useEffect(() => {
+    if (!isClosing) return;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.navigate("Claims");
-  }
+  }, [isClosing, navigation]);
 
   const reviewClaim = () => editor.saveClaim(summary.open);
   const saveDraft = () =>
@@ -34,10 +53,23 @@ export function ClaimEditor({ title, claim, payers }) {
   const footer = (
     <>
       <ErrorBanner error={form.submitError} />
-      <DetailRow isTotal label={t("amounts.total")} value={formatPence(editor.totalPence)} />
+      <DetailRow
+        isTotal
+        label={t("amounts.total")}
+        value={formatPence(editor.totalPence)}
+      />
       <Row>
-        <Button variant="secondary" label={t("editor.saveDraft")} onPress={saveDraft} />
-        <Button isFlexible label={t("editor.review")} isLoading={form.isSubmitting} onPress={reviewClaim} />
+        <Button
+          variant="secondary"
+          label={t("editor.saveDraft")}
+          onPress={saveDraft}
+        />
+        <Button
+          isFlexible
+          label={t("editor.review")}
+          isLoading={form.isSubmitting}
+          onPress={reviewClaim}
+        />
       </Row>
     </>
   );
@@ -45,18 +77,38 @@ export function ClaimEditor({ title, claim, payers }) {
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(formatClaimTitle(claim), formatClaimSubtitle(claim))}
-      actions={claim.status === "draft" && <DeleteDraftButton claim={claim} onDelete={closeEditor} />}
+      subtitle={joinDetails(
+        formatClaimTitle(claim),
+        formatClaimSubtitle(claim)
+      )}
+      actions={
+        claim.status === "draft" && (
+          <DeleteDraftButton claim={claim} onDelete={closeEditor} />
+        )
+      }
       footer={footer}
     >
       {claim.status === "rejected" && (
-        <Banner tone="danger" title={t("detail.rejectionReason")} message={claim.rejectionReason} />
+        <Banner
+          tone="danger"
+          title={t("detail.rejectionReason")}
+          message={claim.rejectionReason}
+        />
       )}
-      <ClaimFields editor={editor} payers={payers} isNew={!claim.status} onSubmit={reviewClaim} />
+      <ClaimFields
+        editor={editor}
+        payers={payers}
+        isNew={!claim.status}
+        onSubmit={reviewClaim}
+      />
       <ClaimReceiptsEditor claimId={claim.id} editor={editor} />
-      <DiscardGuard control={form.control} />
+      {!isClosing && <DiscardGuard control={form.control} />}
       {summary.isOpen && (
-        <SubmitClaimSheet claimId={claim.id} onClose={summary.close} onSubmitted={showSubmittedClaim} />
+        <SubmitClaimSheet
+          claimId={claim.id}
+          onClose={summary.close}
+          onSubmitted={showSubmittedClaim}
+        />
       )}
     </Screen>
   );

@@ -24,7 +24,9 @@ export function ClaimEditorLoader({ title, query }) {
     return <ClaimScreen route={{ params: { claimId: claim.id } }} />;
   }
   if (claim && payersQuery.data) {
-    return <ClaimEditor title={title} claim={claim} payers={payersQuery.data} />;
+    return (
+      <ClaimEditor title={title} claim={claim} payers={payersQuery.data} />
+    );
   }
   return (
     <Screen title={title}>

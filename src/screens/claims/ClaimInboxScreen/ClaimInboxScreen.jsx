@@ -2,7 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { ClaimPane, ExportClaimsButton, InboxList, InboxSearch, InboxTable, InboxTotals } from "#blocks";
+import {
+  ClaimPane,
+  ExportClaimsButton,
+  InboxList,
+  InboxSearch,
+  InboxTable,
+  InboxTotals,
+} from "#blocks";
 import { Column, Screen, SplitView } from "#components";
 import { useClaimInbox } from "#hooks";
 import { useIsWideLayout } from "#styles";
@@ -16,7 +23,8 @@ export function ClaimInboxScreen({ navigation }) {
   const isWideLayout = useIsWideLayout();
   const hasPane = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_PANE;
   const inbox = useClaimInbox();
-  const navigateToClaim = ({ id }) => navigation.navigate("Claim", { claimId: id });
+  const navigateToClaim = ({ id }) =>
+    navigation.navigate("Claim", { claimId: id });
 
   const actions = (
     <>
@@ -26,7 +34,12 @@ export function ClaimInboxScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("title")} width="wide" isScrollable={false} actions={actions}>
+    <Screen
+      title={t("title")}
+      width="wide"
+      isScrollable={false}
+      actions={actions}
+    >
       {isWideLayout ? (
         <Column gap="lg" isFlexible>
           <InboxTotals />
@@ -53,7 +66,13 @@ function TableWithPane({ inbox }) {
 
   return (
     <SplitView
-      list={<InboxTable inbox={inbox} openClaimId={openClaimId} onOpenClaim={openClaim} />}
+      list={
+        <InboxTable
+          inbox={inbox}
+          openClaimId={openClaimId}
+          onOpenClaim={openClaim}
+        />
+      }
       detail={<ClaimPane claimId={openClaimId} />}
       detailWidth={PANE_WIDTH}
     />

@@ -17,7 +17,9 @@ export function ClaimScreen({ route }) {
       footer={claim && <ClaimActions claim={claim} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{() => <ClaimDetails claim={claim} />}</QueryView>
+      <QueryView query={query}>
+        {() => <ClaimDetails claim={claim} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -22,14 +22,25 @@ export function DoctorClaimsScreen({ navigation }) {
     <DoctorClaimList
       selectedId={isWideLayout ? openClaimId : null}
       onOpenClaim={openClaim}
-      onStartClaim={(assessmentId) => navigation.navigate("NewClaim", { assessmentId })}
+      onStartClaim={(assessmentId) =>
+        navigation.navigate("NewClaim", { assessmentId })
+      }
     />
   );
 
   return (
-    <Screen title={t("title")} width="wide" isScrollable={false} actions={<ExportClaimsButton />}>
+    <Screen
+      title={t("title")}
+      width="wide"
+      isScrollable={false}
+      actions={<ExportClaimsButton />}
+    >
       {isWideLayout ? (
-        <SplitView list={list} listWidth={LIST_WIDTH} detail={<ClaimPane claimId={openClaimId} />} />
+        <SplitView
+          list={list}
+          listWidth={LIST_WIDTH}
+          detail={<ClaimPane claimId={openClaimId} />}
+        />
       ) : (
         list
       )}

@@ -2,7 +2,14 @@ import Landmark from "lucide-react-native/icons/landmark";
 import { useTranslation } from "react-i18next";
 
 import { OrganisationRates, OrganisationToggles } from "#blocks";
-import { IconCircle, ListCard, ListRow, QueryView, Screen, SectionHeader } from "#components";
+import {
+  IconCircle,
+  ListCard,
+  ListRow,
+  QueryView,
+  Screen,
+  SectionHeader,
+} from "#components";
 import { useOrganisationSettingsQuery } from "#hooks";
 import { isPayingOrganisation, joinDetails } from "#utils";
 
@@ -27,7 +34,9 @@ export function OrganisationSettingsScreen() {
             </ListCard>
             <SectionHeader title={t("settings.members")} />
             <OrganisationToggles settings={settings} />
-            {isPayingOrganisation(settings) && <OrganisationRates schedules={settings.rateSchedules} />}
+            {isPayingOrganisation(settings) && (
+              <OrganisationRates schedules={settings.rateSchedules} />
+            )}
           </>
         )}
       </QueryView>

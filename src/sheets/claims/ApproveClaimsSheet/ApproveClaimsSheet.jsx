@@ -23,7 +23,9 @@ export function ApproveClaimsSheet({ claims, onClose }) {
       <Button
         label={t("approve.confirm", { count })}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(claims, { onSuccess: outcome.showResults })}
+        onPress={() =>
+          mutation.mutate(claims, { onSuccess: outcome.showResults })
+        }
       />
     </>
   );
@@ -35,9 +37,17 @@ export function ApproveClaimsSheet({ claims, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <DetailRow isTotal label={t("amounts.total")} value={formatPence(sumClaimTotals(claims))} />
+      <DetailRow
+        isTotal
+        label={t("amounts.total")}
+        value={formatPence(sumClaimTotals(claims))}
+      />
       {flaggedCount > 0 && (
-        <Banner tone="warning" icon={Flag} message={t("approve.flagged", { count: flaggedCount })} />
+        <Banner
+          tone="warning"
+          icon={Flag}
+          message={t("approve.flagged", { count: flaggedCount })}
+        />
       )}
     </Sheet>
   );

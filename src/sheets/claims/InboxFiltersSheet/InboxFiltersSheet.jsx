@@ -1,7 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, ChipGroupField, DateField, Row, SelectField, Sheet } from "#components";
+import {
+  Button,
+  ChipGroupField,
+  DateField,
+  Row,
+  SelectField,
+  Sheet,
+} from "#components";
 import { useValidatedForm } from "#hooks";
 import { EMPTY_INBOX_FILTERS, inboxFiltersSchema } from "#utils";
 
@@ -19,13 +26,19 @@ export function InboxFiltersSheet({ inbox, onClose }) {
 
   const form = useValidatedForm({
     schema: inboxFiltersSchema,
-    defaultValues: { ...inbox.filters, ordering: `${inbox.sort}.${inbox.order}` },
+    defaultValues: {
+      ...inbox.filters,
+      ordering: `${inbox.sort}.${inbox.order}`,
+    },
     onSubmit({ ordering, ...filters }) {
       const [sort, order] = ordering.split(".");
       applyView({ filters, sort, order });
     },
   });
-  const orderings = SORT_FIELDS.flatMap((sort) => [`${sort}.asc`, `${sort}.desc`]);
+  const orderings = SORT_FIELDS.flatMap((sort) => [
+    `${sort}.asc`,
+    `${sort}.desc`,
+  ]);
 
   const footer = (
     <Row>
@@ -45,7 +58,10 @@ export function InboxFiltersSheet({ inbox, onClose }) {
         control={form.control}
         name="ordering"
         label={t("filters.ordering")}
-        options={orderings.map((value) => ({ value, label: t(`filters.orderings.${value}`) }))}
+        options={orderings.map((value) => ({
+          value,
+          label: t(`filters.orderings.${value}`),
+        }))}
       />
       <ChipGroupField
         control={form.control}
@@ -60,7 +76,11 @@ export function InboxFiltersSheet({ inbox, onClose }) {
       <Row gap="md" align="flex-start" canWrap>
         {DATE_FIELDS.map((name) => (
           <View key={name} style={styles.date}>
-            <DateField control={form.control} name={name} label={t(`filters.${name}`)} />
+            <DateField
+              control={form.control}
+              name={name}
+              label={t(`filters.${name}`)}
+            />
           </View>
         ))}
       </Row>

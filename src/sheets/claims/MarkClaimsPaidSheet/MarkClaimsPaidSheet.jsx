@@ -1,8 +1,20 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, DateField, DetailRow, ErrorBanner, Sheet, TextField } from "#components";
+import {
+  Button,
+  DateField,
+  DetailRow,
+  ErrorBanner,
+  Sheet,
+  TextField,
+} from "#components";
 import { useMarkClaimsPaidMutation, useValidatedForm } from "#hooks";
-import { claimPaymentSchema, formatPence, sumClaimTotals, toDateString } from "#utils";
+import {
+  claimPaymentSchema,
+  formatPence,
+  sumClaimTotals,
+  toDateString,
+} from "#utils";
 
 import { useBulkOutcome } from "../useBulkOutcome";
 
@@ -23,7 +35,11 @@ export function MarkClaimsPaidSheet({ claims, onClose }) {
   const footer = (
     <>
       <ErrorBanner error={form.submitError} />
-      <Button label={t("pay.action")} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t("pay.action")}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 
@@ -35,8 +51,17 @@ export function MarkClaimsPaidSheet({ claims, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <DetailRow isTotal label={t("amounts.total")} value={formatPence(sumClaimTotals(claims))} />
-      <DateField control={form.control} name="paidOn" label={t("fields.paidOn")} max={toDateString()} />
+      <DetailRow
+        isTotal
+        label={t("amounts.total")}
+        value={formatPence(sumClaimTotals(claims))}
+      />
+      <DateField
+        control={form.control}
+        name="paidOn"
+        label={t("fields.paidOn")}
+        max={toDateString()}
+      />
       <TextField
         control={form.control}
         name="paymentReference"

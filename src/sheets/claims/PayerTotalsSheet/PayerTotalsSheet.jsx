@@ -1,13 +1,24 @@
 import { useTranslation } from "react-i18next";
 
-import { AppText, Column, DetailRow, Divider, ListRow, Sheet } from "#components";
+import {
+  AppText,
+  Column,
+  DetailRow,
+  Divider,
+  ListRow,
+  Sheet,
+} from "#components";
 import { formatDate, formatPence } from "#utils";
 
 /** What each payer owes a doctor. */
 export function PayerTotalsSheet({ totals, ...sheetProps }) {
   const { t } = useTranslation("claims");
   return (
-    <Sheet title={t("totals.awaiting")} description={t("totals.description")} {...sheetProps}>
+    <Sheet
+      title={t("totals.awaiting")}
+      description={t("totals.description")}
+      {...sheetProps}
+    >
       <Column gap="none">
         {totals.awaitingPaymentByPayer.map((payer) => (
           <ListRow
@@ -17,12 +28,18 @@ export function PayerTotalsSheet({ totals, ...sheetProps }) {
               count: payer.claimCount,
               date: formatDate(payer.oldestSubmittedAt),
             })}
-            trailing={<AppText isTabular>{formatPence(payer.totalPence)}</AppText>}
+            trailing={
+              <AppText isTabular>{formatPence(payer.totalPence)}</AppText>
+            }
           />
         ))}
       </Column>
       <Divider />
-      <DetailRow isTotal label={t("amounts.total")} value={formatPence(totals.awaitingPaymentPence)} />
+      <DetailRow
+        isTotal
+        label={t("amounts.total")}
+        value={formatPence(totals.awaitingPaymentPence)}
+      />
     </Sheet>
   );
 }

@@ -4,7 +4,14 @@ import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, FieldFrame, IconButton, MoneyField, Row, TextField } from "#components";
+import {
+  Button,
+  FieldFrame,
+  IconButton,
+  MoneyField,
+  Row,
+  TextField,
+} from "#components";
 import { MAX_FEE_TYPE_COUNT } from "#utils";
 
 /** The name and amount of each fee type. */

@@ -1,6 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, DateField, ErrorBanner, Sheet, showToast, TextField } from "#components";
+import {
+  Button,
+  DateField,
+  ErrorBanner,
+  Sheet,
+  showToast,
+  TextField,
+} from "#components";
 import { useUpdateOrganisationMutation, useValidatedForm } from "#hooks";
 import { formatPoundsInput, ratesSchema, toDateString } from "#utils";
 
@@ -27,7 +34,9 @@ export function RatesSheet({ rates, onClose }) {
     schema: ratesSchema,
     defaultValues: getDefaultValues(rates, t("rates.firstFeeType")),
     async onSubmit({ fees, ...values }) {
-      const feeRates = Object.fromEntries(fees.map(({ name, pence }) => [name, pence]));
+      const feeRates = Object.fromEntries(
+        fees.map(({ name, pence }) => [name, pence])
+      );
       await mutation.mutateAsync({ feeRates, ...values });
       showToast(t("rates.saved"));
       onClose();
@@ -37,14 +46,20 @@ export function RatesSheet({ rates, onClose }) {
   const footer = (
     <>
       <ErrorBanner error={form.submitError} />
-      <Button label={t("rates.save")} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t("rates.save")}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 
   return (
     <Sheet
       title={t(rates ? "rates.change" : "rates.set")}
-      description={t(rates ? "rates.changeDescription" : "rates.setDescription")}
+      description={t(
+        rates ? "rates.changeDescription" : "rates.setDescription"
+      )}
       hasUnsavedChanges={form.formState.isDirty}
       footer={footer}
       onClose={onClose}
@@ -57,7 +72,11 @@ export function RatesSheet({ rates, onClose }) {
         suffix={t("rates.mileageUnit")}
         inputMode="numeric"
       />
-      <DateField control={form.control} name="effectiveFrom" label={t("rates.effectiveFrom")} />
+      <DateField
+        control={form.control}
+        name="effectiveFrom"
+        label={t("rates.effectiveFrom")}
+      />
     </Sheet>
   );
 }

@@ -34,7 +34,12 @@ export function ReceiptSheet({ claimId, receipt, onClose }) {
   );
 
   return (
-    <Sheet title={receipt.fileName} maxWidth={640} footer={footer} onClose={onClose}>
+    <Sheet
+      title={receipt.fileName}
+      maxWidth={640}
+      footer={footer}
+      onClose={onClose}
+    >
       {isDrawable ? (
         <QueryView query={imageQuery} skeletonCount={1}>
           {(uri) => (
@@ -42,7 +47,9 @@ export function ReceiptSheet({ claimId, receipt, onClose }) {
               source={{ uri }}
               alt={t("receipts.photo", { fileName: receipt.fileName })}
               cachePolicy="none"
-              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+              onLoad={({ source }) =>
+                setAspectRatio(source.width / source.height)
+              }
               onError={() => setIsDrawable(false)}
               style={[styles.image, { aspectRatio }]}
             />
@@ -52,7 +59,9 @@ export function ReceiptSheet({ claimId, receipt, onClose }) {
         <EmptyState
           icon={FileText}
           title={t("receipts.noPreview")}
-          description={t(isUploaded ? "receipts.openCopy" : "receipts.openAfterUpload")}
+          description={t(
+            isUploaded ? "receipts.openCopy" : "receipts.openAfterUpload"
+          )}
         />
       )}
     </Sheet>

@@ -15,7 +15,11 @@ import {
   showToast,
 } from "#components";
 import { useClaim, useSubmitClaimMutation, useValidatedForm } from "#hooks";
-import { claimDeclarationSchema, formatClaimTitle, playSuccessHaptic } from "#utils";
+import {
+  claimDeclarationSchema,
+  formatClaimTitle,
+  playSuccessHaptic,
+} from "#utils";
 
 /** The read-only summary of a saved claim, with the declaration and Submit. */
 export function SubmitClaimSheet({ claimId, onClose, onSubmitted }) {
@@ -39,7 +43,11 @@ export function SubmitClaimSheet({ claimId, onClose, onSubmitted }) {
     <>
       <ErrorBanner error={form.submitError} />
       {syncStatus && (
-        <Banner tone="warning" icon={RefreshCw} message={t(`submit.unsynced.${syncStatus}`)} />
+        <Banner
+          tone="warning"
+          icon={RefreshCw}
+          message={t(`submit.unsynced.${syncStatus}`)}
+        />
       )}
       <Button
         label={t("submit.confirm")}
@@ -51,11 +59,19 @@ export function SubmitClaimSheet({ claimId, onClose, onSubmitted }) {
   );
 
   return (
-    <Sheet title={t("submit.title")} description={t("submit.description")} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t("submit.title")}
+      description={t("submit.description")}
+      footer={footer}
+      onClose={onClose}
+    >
       <QueryView query={query} skeletonCount={2}>
         {(claim) => (
           <Column>
-            <DetailRow label={t("fields.assessment")} value={formatClaimTitle(claim)} />
+            <DetailRow
+              label={t("fields.assessment")}
+              value={formatClaimTitle(claim)}
+            />
             <DetailRow label={t("fields.payer")} value={claim.payingOrgName} />
             {claim.attachments.length > 0 && (
               <DetailRow
