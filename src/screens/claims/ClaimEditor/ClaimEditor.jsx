@@ -34,9 +34,7 @@ export function ClaimEditor({ title, claim, payers }) {
 
   // Navigates in an effect, so that the discard guard has already unmounted.
   useEffect(() => {
-    if (!isClosing) return;
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.navigate("Claims");
+    if (isClosing) navigation.goBack();
   }, [isClosing, navigation]);
 
   const reviewClaim = () => editor.saveClaim(summary.open);
