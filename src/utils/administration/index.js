@@ -1,1 +1,4 @@
+export * from "./auditEntries";
+export * from "./dateRanges";
 export * from "./members";
+export * from "./reports";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InvitationList, MemberList, MemberTotals } from "#blocks";
-import { SearchableScreen, SectionHeader, SegmentedControl } from "#components";
+import { GroupTabs, SearchableScreen } from "#components";
 import { useDebouncedValue, useDisclosure } from "#hooks";
 import { AddMemberSheet } from "#sheets";
 import { useIsWideLayout } from "#styles";
@@ -18,15 +18,14 @@ export function MembersScreen() {
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
 
-  const toolbar = search ? (
-    <SectionHeader title={t("searchResults")} />
-  ) : (
-    <SegmentedControl
+  const toolbar = (
+    <GroupTabs
       label={t("title")}
       options={GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
       value={group}
       onChange={setGroup}
-      isStretched={!isWideLayout}
+      isSearching={Boolean(search)}
+      searchTitle={t("searchResults")}
     />
   );
 

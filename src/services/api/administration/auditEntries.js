@@ -1,3 +1,4 @@
+import { downloadFile } from "../claims/downloads";
 import { apiClient } from "../client";
 
 /** @typedef {import("../schema").components["schemas"]} Schemas */
@@ -5,4 +6,12 @@ import { apiClient } from "../client";
 /** @returns {Promise<Schemas["Page_AuditEntrySummary_"]>} */
 export function listAuditEntries(params) {
   return apiClient.get("/audit-entries", { params });
+}
+
+export function exportAuditEntries(params) {
+  return downloadFile({
+    url: "/audit-entries/export",
+    params,
+    fileName: "audit-trail.csv",
+  });
 }
