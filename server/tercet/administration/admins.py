@@ -10,20 +10,10 @@ from tercet.audit.service import record_audit_entry
 from tercet.core.errors import ConflictError
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
-from tercet.users.events import emit_user_changed
+from tercet.users.events import emit_member_changed, emit_user_changed
+from tercet.users.queries import list_admin_ids
 from tercet.users.models import Role, User, UserStatus
 from tercet.users.principal import Principal
-
-
-async def list_admin_ids(transaction: Transaction, org_id: UUID) -> list[UUID]:
-    admin_ids = await transaction.session.scalars(
-        select(User.id).where(
-            User.verifying_org_id == org_id,
-            User.role == Role.ADMIN,
-            User.status == UserStatus.VERIFIED,
-        )
-    )
-    return list(admin_ids)
 
 
 async def require_remaining_admin(transaction: Transaction, user: User) -> None:
@@ -65,5 +55,4 @@ async def record_member_change(
         transaction, actor.id, action, user.id, org_id=org_id, details=details
     )
     emit_user_changed(transaction, user.id)
-    admin_ids = await list_admin_ids(transaction, org_id)
-    transaction.emit_event("member:changed", admin_ids, {"userId": user.id})
+    await emit_member_changed(transaction, org_id, user.id)

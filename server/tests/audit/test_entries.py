@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 from tests.factories.forms import create_form
 
 from tercet.bookings.models import BookingStatus
+from tercet.forms.models import FormStatus
 from tests.factories.assessments import (
     create_assessment,
     create_booked_assessment,
@@ -203,7 +204,7 @@ async def test_form_history_is_limited_to_its_readers(
     session, resources, create_client, admin, amhp, doctor, list_actions
 ):
     assessment = await create_booked_assessment(session, amhp, [doctor])
-    form = await create_form(session, resources.encryptor, assessment, [doctor], "A4")
+    form = await create_form(session, resources.encryptor, assessment, [doctor], "A4", FormStatus.SHARED)
     await create_audit_entry(session, doctor, "form.shared", entity_id=form.id)
     params = {"scope": "form", "entityId": str(form.id)}
 
