@@ -1,6 +1,7 @@
 """The checks on the AMHP's own answers."""
 
 import re
+from operator import attrgetter
 
 from pydantic.alias_generators import to_camel
 
@@ -65,33 +66,36 @@ def check_nearest_relative_objection(data: CheckInput) -> Findings:
 def find_identity_mismatch(data: CheckInput, noun: str) -> Finding | None:
     """Compare the patient's name or address, as `noun` selects, across the forms."""
     attribute = f"patient_{noun}"
-    own_value: str = getattr(data.fields, attribute)
-    sources = [item for item in data.recommendations if getattr(item, attribute)]
-    values: list[str] = [getattr(item, attribute) for item in sources]
-    if all(is_same_text(value, own_value) for value in values):
-        return None
-    do_sources_agree = all(is_same_text(value, values[0]) for value in values)
-    sentences = [
-        f"This form says {quote_text(own_value)}."
-        if own_value
-        else f"This form has no {noun} yet."
+    get_value = attrgetter(attribute)
+    own_value = get_value(data.fields)
+    sources = [item for item in data.recommendations if get_value(item)]
+    differing = [
+        item for item in sources if not is_same_text(get_value(item), own_value)
     ]
-    if do_sources_agree and len(values) > 1:
-        sentences.append(f"Both medical recommendations say {quote_text(values[0])}.")
-    else:
-        sentences += [
-            f"The one from {item.display_name} says {quote_text(value)}."
-            for item, value in zip(sources, values, strict=True)
-        ]
-    if not do_sources_agree:
-        sentences.append("The doctor whose form is wrong must correct it.")
-    fix = CheckFix(label=f"Use {quote_text(values[0])}", value=values[0])
+    if not differing:
+        return None
+    title = f"The {noun} differs between forms"
+    opening = f"This form says {quote_text(own_value) if own_value else 'nothing'}."
+    quotations = " ".join(
+        f"The one from {item.display_name} says {quote_text(get_value(item))}."
+        for item in sources
+    )
+    value = get_value(sources[0])
+    if not all(is_same_text(get_value(item), value) for item in sources):
+        return Finding(
+            CheckStatus.FAILED,
+            title,
+            f"{opening} {quotations} The doctor whose form is wrong must correct it.",
+            differing[-1].get_field_path(to_camel(attribute)),
+        )
+    if len(sources) > 1:
+        quotations = f"Both medical recommendations say {quote_text(value)}."
     return Finding(
         CheckStatus.FAILED,
-        f"The {noun} differs between forms",
-        " ".join(sentences),
+        title,
+        f"{opening} {quotations}",
         to_camel(attribute),
-        fix if do_sources_agree else None,
+        CheckFix(label=f"Use {quote_text(value)}", value=value),
     )
 
 
