@@ -1,3 +1,4 @@
 export { setIsOffline, setWindowWidth } from "./device";
+export { fillFields, pressButton } from "./formActions";
 export { renderApp, renderAppHook, renderScreen } from "./render";
 export { createId, createTestServer, createTokens } from "./testServer";

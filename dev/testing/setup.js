@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
-import { useLinkStore, usePreferencesStore } from "../../src/stores";
+import * as stores from "../../src/stores";
 import { setWindowWidth } from "./device";
 import { netInfo } from "./nativeModules/netInfo";
 import { secureStore } from "./nativeModules/secureStore";
@@ -30,7 +30,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   netInfo.reset();
   secureStore.reset();
-  for (const store of [useLinkStore, usePreferencesStore]) {
+  for (const store of Object.values(stores)) {
     store.setState(store.getInitialState());
   }
   await AsyncStorage.clear();

@@ -1,9 +1,18 @@
-import { IdleSignOut, LiveLocationReporter } from "#blocks";
-import { useCurrentUserQuery, useSession } from "#hooks";
+import {
+  AssessmentPrefetcher,
+  IdleSignOut,
+  LiveLocationReporter,
+} from "#blocks";
+import { useClaimsPrefetch, useCurrentUserQuery, useSession } from "#hooks";
 import { LaunchScreen } from "#screens";
 
 import { AudienceNavigator } from "./AudienceNavigator";
-import { getAudience } from "./audiences";
+import { getAudience, ROLES } from "./audiences";
+
+function DoctorEffects() {
+  useClaimsPrefetch();
+  return <LiveLocationReporter />;
+}
 
 /** Loads the signed-in user, and restarts navigation when their audience changes. */
 export function RootNavigator() {
@@ -18,7 +27,8 @@ export function RootNavigator() {
       ) : (
         <AudienceNavigator key={audience} user={user} />
       )}
-      {audience === "doctor" && <LiveLocationReporter />}
+      {audience === "doctor" && <DoctorEffects />}
+      {ROLES.includes(audience) && <AssessmentPrefetcher />}
       <IdleSignOut />
     </>
   );

@@ -1,2 +1,3 @@
 export { useLinkStore } from "./linkStore";
 export { usePreferencesStore } from "./preferencesStore";
+export { useSearchStore } from "./searchStore";
