@@ -10,6 +10,7 @@ import { QueryView } from "../../feedback/QueryView";
 import { Skeleton } from "../../feedback/Skeleton";
 import { Column } from "../../layout/Column";
 import { usePullToRefresh } from "../../wrappers/usePullToRefresh";
+import { ListCell } from "./ListCell";
 
 const getItemId = (item) => item.id;
 
@@ -49,6 +50,7 @@ export function PagedList({
         data={items}
         keyExtractor={getItemId}
         renderItem={({ item, index }) => renderItem(item, index)}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponent={
           header ? <Column style={styles.header}>{header}</Column> : null
