@@ -126,13 +126,12 @@ async def build_copy_fields(
 
 async def require_original_not_superseded(
     transaction: Transaction, original_id: UUID
-) -> Form:
+) -> None:
     original = await transaction.session.get_one(Form, original_id)
     if original.superseded_at is not None:
         raise ConflictError(
             "form_superseded", f"form {original_id} already has a signed corrected copy"
         )
-    return original
 
 
 async def create_corrected_copy(

@@ -14,7 +14,11 @@ from tercet.core.transaction import Transaction
 from tercet.forms.actions import FormAction, require_action
 from tercet.forms.announcements import announce_change
 from tercet.forms.context import FormContext, audit_form_action, load_form_for_update
-from tercet.forms.encryption import encrypt_fields
+from tercet.forms.encryption import (
+    decrypt_field_authors,
+    encrypt_field_authors,
+    encrypt_fields,
+)
 from tercet.forms.fields import FormFields
 from tercet.forms.models import FormStatus
 from tercet.forms.reading import build_form_detail
@@ -65,21 +69,33 @@ def find_changed_paths(before: dict[str, Any], after: dict[str, Any]) -> Iterato
             yield name
 
 
-def require_editable_path(context: FormContext, path: str, version: int | None) -> None:
+def require_template_field(context: FormContext, path: str) -> None:
     if all(question.path != path for question in context.template.questions):
         raise InvalidInputError(
             "field_not_in_template",
             f"{path} is not a field of form {context.template.code}",
             field=f"fields.{path}",
         )
-    editor_id = str(context.principal.id)
-    author_id = context.form.field_authors.get(path, editor_id)
-    if version is None and path != PRACTITIONERS_PATH and author_id != editor_id:
-        raise ConflictError(
-            "stale_version",
-            f"version is required to replace another user's value of {path}",
-            params={"currentVersion": context.form.version},
-        )
+
+
+def record_field_authors(
+    transaction: Transaction,
+    context: FormContext,
+    paths: list[str],
+    version: int | None,
+) -> None:
+    """Attribute `paths` to the caller, who needs a `version` to take over another's."""
+    form, editor_id = context.form, str(context.principal.id)
+    authors = decrypt_field_authors(transaction.encryptor, form.encrypted_field_authors)
+    for path in set(paths) - {PRACTITIONERS_PATH}:
+        if version is None and authors.get(path, editor_id) != editor_id:
+            raise ConflictError(
+                "stale_version",
+                f"version is required to replace another user's value of {path}",
+                params={"currentVersion": form.version},
+            )
+        authors[path] = editor_id
+    form.encrypted_field_authors = encrypt_field_authors(transaction.encryptor, authors)
 
 
 async def update_form(
@@ -98,13 +114,11 @@ async def update_form(
         find_changed_paths(context.fields.dump_answers(), fields.dump_answers())
     )
     for path in paths:
-        require_editable_path(context, path, request.version)
+        require_template_field(context, path)
     if paths:
+        record_field_authors(transaction, context, paths, request.version)
         context.fields = fields
         form.encrypted_fields = encrypt_fields(transaction.encryptor, fields)
-        form.field_authors = form.field_authors | dict.fromkeys(
-            paths, str(principal.id)
-        )
         form.version += 1
         form.updated_at = transaction.now
         announce_change(transaction, context, "form:changed")

@@ -51,8 +51,8 @@ class Form(Base):
     # The required signers, in the order of the printed signature lines.
     signer_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     encrypted_fields: Mapped[Ciphertext]
-    # Maps a field path to the id of the user who last changed it.
-    field_authors: Mapped[dict[str, Any]] = mapped_column(default=dict)
+    # Maps a field path to its last editor. The paths reveal the chosen grounds.
+    encrypted_field_authors: Mapped[Ciphertext | None]
     # Counts changes to the fields only, so that all signers sign the same version.
     version: Mapped[int] = mapped_column(default=1)
     # A TemplateWording, copied at the first signature.

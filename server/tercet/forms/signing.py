@@ -23,7 +23,7 @@ from tercet.forms.content import calculate_content_hash, get_effective_wording
 from tercet.forms.context import FormContext, audit_form_action, load_form_for_update
 from tercet.forms.creation import require_original_not_superseded
 from tercet.forms.hospitals import record_hospitals
-from tercet.forms.models import FormSignature, FormStatus
+from tercet.forms.models import Form, FormSignature, FormStatus
 from tercet.forms.printing.document import build_document
 from tercet.forms.printing.rendering import render_pdf
 from tercet.forms.reading import build_form_detail
@@ -105,9 +105,7 @@ async def complete_form(
     """Store the record copy, and supersede the form that this one corrects."""
     form = context.form
     if form.corrects_form_id is not None:
-        original = await require_original_not_superseded(
-            transaction, form.corrects_form_id
-        )
+        original = await transaction.session.get_one(Form, form.corrects_form_id)
         original.superseded_at = transaction.now
     pdf = await render_pdf(await build_document(transaction, context, wording))
     form.pdf_path = await transaction.storage.save_file(pdf)
@@ -153,6 +151,10 @@ async def sign_form(
 ) -> FormDetail:
     context = await load_form_for_update(transaction, principal, form_id)
     require_signable(context, request, calculate_content_hash(context, wording))
+    if context.form.corrects_form_id is not None:
+        await require_original_not_superseded(
+            transaction, context.form.corrects_form_id
+        )
     image = build_signature_image(request)
     await consume_confirmation_token(
         transaction, principal.id, form_id, request.confirmation_token

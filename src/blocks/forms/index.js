@@ -9,5 +9,4 @@ export * from "./FormRecord";
 export * from "./FormSaveStatus";
 export * from "./FormSignActions";
 export * from "./FormSigners";
-export * from "./NewFormButton";
 export * from "./RelatedForms";

@@ -27,7 +27,11 @@ export function FormPane({ formId, onOpenForm }) {
             {form.checks.length > 0 && (
               <Button
                 isCompact
-                label={t("list.continue")}
+                label={t(
+                  form.allowedActions.includes("edit")
+                    ? "list.continue"
+                    : "steps.check"
+                )}
                 onPress={() => onOpenForm(form.id)}
               />
             )}

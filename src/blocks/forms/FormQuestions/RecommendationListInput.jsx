@@ -5,13 +5,17 @@ import { Banner, FieldFrame, OptionList } from "#components";
 import { formatDate } from "#utils";
 
 /** Chooses among the assessment's signed recommendations. */
-export function RecommendationListInput({ context: { form }, ...inputProps }) {
+export function RecommendationListInput({
+  context: { form, question },
+  ...inputProps
+}) {
   const { t } = useTranslation("forms");
   const { value, label, hint, error } = inputProps;
   const options = form.recommendationOptions
     .filter(({ formId, isCitable }) => isCitable || value.includes(formId))
     .map(({ formId, templateCode, doctorNames, signedOn, isCitable }) => ({
       value: formId,
+      isDisabled: value.length >= question.maxLength && !value.includes(formId),
       label: doctorNames.join(", "),
       description: t(
         isCitable ? "recommendations.option" : "recommendations.notCitable",

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Row } from "#components";
 import { useHasUnsavedAnswers } from "#hooks";
-import { FormPreviewSheet, ShareFormSheet, SignFormSheet } from "#sheets";
+import { ShareFormSheet, SignFormSheet } from "#sheets";
 
 /** Previews and signs a form. The signer must open each version's preview first. */
 export function FormSignActions({ form }) {
@@ -51,18 +51,12 @@ export function FormSignActions({ form }) {
       {sheetName === "share" && (
         <ShareFormSheet form={form} onClose={closeSheet} />
       )}
-      {sheetName === "preview" && (
-        <FormPreviewSheet
-          form={form}
-          canSign={canSign}
-          onClose={closePreview}
-        />
-      )}
-      {sheetName === "sign" && (
+      {["preview", "sign"].includes(sheetName) && (
         <SignFormSheet
           form={form}
-          printedForm={previewedForm}
-          onClose={closeSheet}
+          canSign={canSign}
+          previewedForm={sheetName === "sign" ? previewedForm : undefined}
+          onClose={closePreview}
         />
       )}
     </Row>

@@ -18,11 +18,12 @@ function toUnitCoordinate(position, length) {
   return Number(Math.min(Math.max(position / length, 0), 1).toFixed(3));
 }
 
-/** @param {{value: [number, number][][]}} props Strokes of points from 0 to 1. */
+/** `value` holds the initial strokes: lists of [x, y] points from 0 to 1. */
 export function SignaturePad({ value, onChange, error }) {
   const { t } = useTranslation("forms");
   const colors = useColors();
   const [size, setSize] = useState(IMAGE_SIZE);
+  const [strokes, setRenderedStrokes] = useState(value);
   // Several gesture events can arrive between two renders.
   const strokesRef = useRef(value);
 
@@ -31,9 +32,14 @@ export function SignaturePad({ value, onChange, error }) {
     toUnitCoordinate(y, size.height),
   ];
 
-  function setStrokes(strokes) {
-    strokesRef.current = strokes;
-    onChange(strokes);
+  function setStrokes(nextStrokes) {
+    strokesRef.current = nextStrokes;
+    setRenderedStrokes(nextStrokes);
+  }
+
+  function clearStrokes() {
+    setStrokes([]);
+    onChange([]);
   }
 
   function beginStroke(event) {
@@ -41,9 +47,13 @@ export function SignaturePad({ value, onChange, error }) {
   }
 
   function extendStroke(event) {
-    const strokes = strokesRef.current;
-    const stroke = [...(strokes.at(-1) ?? []), toPoint(event)];
-    setStrokes([...strokes.slice(0, -1), stroke]);
+    const stroke = [...(strokesRef.current.at(-1) ?? []), toPoint(event)];
+    setStrokes([...strokesRef.current.slice(0, -1), stroke]);
+  }
+
+  // A change in mid-stroke would clear `error`, which moves the pad.
+  function endStroke() {
+    onChange(strokesRef.current);
   }
 
   const gesture = usePanGesture({
@@ -53,6 +63,7 @@ export function SignaturePad({ value, onChange, error }) {
     maxPointers: 1,
     onBegin: beginStroke,
     onUpdate: extendStroke,
+    onFinalize: endStroke,
   });
 
   return (
@@ -73,7 +84,7 @@ export function SignaturePad({ value, onChange, error }) {
             ]}
           >
             <View style={[styles.guide, { borderColor: colors.onPaperMuted }]}>
-              {value.length === 0 && (
+              {strokes.length === 0 && (
                 <AppText variant="secondary" color="onPaperMuted">
                   {t("sign.padHint")}
                 </AppText>
@@ -82,13 +93,13 @@ export function SignaturePad({ value, onChange, error }) {
             <View style={[StyleSheet.absoluteFill, styles.drawing]}>
               <SignatureDrawing
                 viewBox={`0 0 ${IMAGE_SIZE.width} ${IMAGE_SIZE.height}`}
-                pathData={buildSignaturePath(value, IMAGE_SIZE)}
+                pathData={buildSignaturePath(strokes, IMAGE_SIZE)}
               />
             </View>
           </View>
         </GestureDetector>
-        {value.length > 0 && (
-          <Touchable style={styles.clearButton} onPress={() => setStrokes([])}>
+        {strokes.length > 0 && (
+          <Touchable style={styles.clearButton} onPress={clearStrokes}>
             <AppText variant="label" color="onPaper">
               {t("sign.clear")}
             </AppText>

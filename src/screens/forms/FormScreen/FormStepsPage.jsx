@@ -10,17 +10,21 @@ import {
   FormSigners,
   RelatedForms,
 } from "#blocks";
-import { Button, ProgressBar, Row, Screen } from "#components";
+import { ProgressBar, Screen } from "#components";
 
+import { StepButtons } from "./StepButtons";
 import { StepLinks } from "./StepLinks";
 import { useFormSteps } from "./useFormSteps";
 
 /** The template's steps, then "Check and sign". */
 export function FormStepsPage({ form, template, answers, onOpenForm }) {
   const { t } = useTranslation("forms");
-  const { stepIndex, focusedPath, canEdit, openStep, openField } = useFormSteps(
-    { form, template, onStepChange: answers.saveEdits }
-  );
+  const steps = useFormSteps({
+    form,
+    template,
+    onStepChange: answers.saveEdits,
+  });
+  const { stepIndex, focusedPath, canEdit, openStep, openField } = steps;
   const step = template.steps[stepIndex];
   const stepCount = template.steps.length + 1;
   const subtitle = t("steps.position", {
@@ -34,23 +38,6 @@ export function FormStepsPage({ form, template, answers, onOpenForm }) {
     answers.saveEdits();
   }
 
-  const stepButtons = (
-    <Row align="stretch">
-      {stepIndex > 0 && (
-        <Button
-          variant="secondary"
-          label={t("steps.previous")}
-          onPress={() => openStep(stepIndex - 1)}
-        />
-      )}
-      <Button
-        isFlexible
-        label={t("steps.next")}
-        onPress={() => openStep(stepIndex + 1)}
-      />
-    </Row>
-  );
-
   return (
     <Screen
       // Each step starts scrolled to the top.
@@ -61,7 +48,11 @@ export function FormStepsPage({ form, template, answers, onOpenForm }) {
       footer={
         <>
           {canEdit && <FormSaveStatus answers={answers} />}
-          {step ? stepButtons : <FormSignActions form={form} />}
+          {step ? (
+            <StepButtons steps={steps} />
+          ) : (
+            <FormSignActions form={form} />
+          )}
         </>
       }
     >

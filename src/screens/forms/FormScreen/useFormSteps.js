@@ -2,23 +2,29 @@ import { useState } from "react";
 
 import { findStepIndex, getInitialStepIndex } from "#utils";
 
-/** Tracks the open step. The index after the template's last is "Check and sign". */
+/**
+ * Tracks the open step. The index after the template's last is "Check and sign",
+ * and `isRevisiting` is true for a step that was opened from there.
+ */
 export function useFormSteps({ form, template, onStepChange }) {
-  const [{ stepIndex, focusedPath }, setPosition] = useState(() => ({
+  const [position, setPosition] = useState(() => ({
     stepIndex: getInitialStepIndex(form, template),
   }));
   const canEdit = form.allowedActions.includes("edit");
+  const checkStepIndex = template.steps.length;
 
-  function openStep(index, path) {
+  function openStep(stepIndex, focusedPath) {
     onStepChange();
-    setPosition({ stepIndex: index, focusedPath: path });
+    const isRevisiting = position.stepIndex === checkStepIndex;
+    setPosition({ stepIndex, focusedPath, isRevisiting });
   }
 
   return {
-    stepIndex: canEdit ? stepIndex : template.steps.length,
-    focusedPath,
+    ...position,
+    stepIndex: canEdit ? position.stepIndex : checkStepIndex,
     canEdit,
     openStep,
+    openChecks: () => openStep(checkStepIndex),
     openField: (path) => openStep(findStepIndex(template, path), path),
   };
 }

@@ -1,33 +1,19 @@
-import { useWatch } from "react-hook-form";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
+  Banner,
   Button,
-  CheckboxField,
-  Column,
   ErrorBanner,
-  PaperFormsNotice,
-  PasswordField,
+  PrintedForm,
+  QueryView,
   Sheet,
-  showToast,
-  SignaturePad,
-  TextField,
-  useFieldProps,
 } from "#components";
-import {
-  useFormTemplatesQuery,
-  useSignFormMutation,
-  useValidatedForm,
-} from "#hooks";
-import { playSuccessHaptic, signatureSchema } from "#utils";
+import { useFormPreviewQuery } from "#hooks";
 
-const DEFAULT_VALUES = {
-  isTyped: false,
-  strokes: [],
-  typedName: "",
-  isDeclarationAccepted: false,
-  password: "",
-};
+import { SignatureFields } from "./SignatureFields";
+import { useSignatureForm } from "./useSignatureForm";
 
 function getDescriptionKey({ status, signers, signatures }) {
   if (status === "draft") return "sign.sharesAndCompletes";
@@ -35,92 +21,85 @@ function getDescriptionKey({ status, signers, signatures }) {
   return signatures.length > 0 ? "sign.isLast" : "sign.isFirst";
 }
 
-function SignaturePadField({ control }) {
-  const { value, onChange, error } = useFieldProps({
-    control,
-    name: "strokes",
-  });
-  return <SignaturePad value={value} onChange={onChange} error={error} />;
-}
-
-/** Signs `printedForm`, the version of `form` that the signer has read. */
-export function SignFormSheet({ form, printedForm, onClose }) {
+/**
+ * Shows the printed wording, then signs exactly the version that was shown. The
+ * wording never changes while the signer reads it.
+ *
+ * @param {object} props
+ * @param {object} [props.previewedForm] Wording already shown, to skip reading.
+ * @param {(printedForm?: object) => void} props.onClose Receives what was shown.
+ */
+export function SignFormSheet({ form, canSign, previewedForm, onClose }) {
   const { t } = useTranslation("forms");
-  const mutation = useSignFormMutation();
-  const { declarations } = useFormTemplatesQuery().data.find(
-    ({ code }) => code === form.templateCode
-  );
+  const [openedForm, setOpenedForm] = useState(form);
+  const [formToSign, setFormToSign] = useState(previewedForm);
+  const previewQuery = useFormPreviewQuery(openedForm);
+  const signature = useSignatureForm(form, formToSign);
+  const printedForm = formToSign ?? previewQuery.data;
+  const isOutdated =
+    printedForm?.version <= form.version &&
+    printedForm.contentHash !== form.contentHash;
 
-  async function signForm({ isTyped, ...signature }) {
-    const { version, contentHash } = printedForm;
-    await mutation.mutateAsync({ form, version, contentHash, ...signature });
-    playSuccessHaptic();
-    showToast(t("sign.done", { code: form.templateCode }));
-    onClose();
+  function showLatestVersion() {
+    setOpenedForm(form);
+    setFormToSign(undefined);
   }
 
-  const { control, setValue, formState, submit, isSubmitting, submitError } =
-    useValidatedForm({
-      schema: signatureSchema,
-      defaultValues: DEFAULT_VALUES,
-      onSubmit: signForm,
-    });
-  const isTyped = useWatch({ control, name: "isTyped" });
+  const readingProps = {
+    title: t("preview.title"),
+    description: canSign && t("preview.description"),
+    maxWidth: 720,
+    children: (
+      <QueryView query={previewQuery}>
+        {() => <PrintedForm printedForm={printedForm} />}
+      </QueryView>
+    ),
+    footer: canSign && printedForm && (
+      <Button
+        label={t("preview.continue")}
+        onPress={() => setFormToSign(printedForm)}
+      />
+    ),
+  };
+  const signingProps = {
+    title: t("sign.title", { code: form.templateCode }),
+    description: t(getDescriptionKey(form)),
+    children: (
+      <SignatureFields
+        form={form}
+        control={signature.control}
+        onSubmit={signature.submit}
+      />
+    ),
+    footer: (
+      <>
+        <ErrorBanner error={signature.submitError} />
+        <Button
+          label={t("sign.action")}
+          isLoading={signature.isSubmitting}
+          onPress={signature.submit}
+        />
+      </>
+    ),
+  };
+  const outdatedFooter = (
+    <>
+      <Banner role="alert" tone="warning" message={t("preview.outdated")} />
+      <Button
+        icon={RefreshCw}
+        label={t("preview.showLatest")}
+        onPress={showLatestVersion}
+      />
+    </>
+  );
 
+  const { footer, ...sheetProps } = formToSign ? signingProps : readingProps;
   return (
     <Sheet
-      title={t("sign.title", { code: form.templateCode })}
-      description={t(getDescriptionKey(form))}
-      hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={submitError} />
-          <Button
-            label={t("sign.action")}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
-    >
-      {form.status === "draft" && (
-        <PaperFormsNotice participants={form.participants} />
-      )}
-      <Column gap="none">
-        {isTyped ? (
-          <TextField
-            control={control}
-            name="typedName"
-            label={t("sign.typedName")}
-            autoFocus
-            autoCapitalize="words"
-            autoComplete="name"
-            autoCorrect={false}
-          />
-        ) : (
-          <SignaturePadField control={control} />
-        )}
-        <Button
-          isCompact
-          variant="text"
-          label={t(isTyped ? "sign.drawInstead" : "sign.typeInstead")}
-          onPress={() => setValue("isTyped", !isTyped)}
-        />
-        <CheckboxField
-          control={control}
-          name="isDeclarationAccepted"
-          label={t("sign.declaration")}
-          description={declarations.join(" ")}
-        />
-      </Column>
-      <PasswordField
-        control={control}
-        name="password"
-        label={t("sign.password")}
-        returnKeyType="done"
-        onSubmitEditing={submit}
-      />
-    </Sheet>
+      footer={isOutdated ? outdatedFooter : footer}
+      hasUnsavedChanges={signature.formState.isDirty}
+      onClose={() => onClose(printedForm)}
+      {...sheetProps}
+    />
   );
 }

@@ -1,1 +1,0 @@
-export { NewFormButton } from "./NewFormButton";

@@ -1,1 +1,0 @@
-export { FormPreviewSheet } from "./FormPreviewSheet";
