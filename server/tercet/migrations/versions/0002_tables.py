@@ -369,27 +369,43 @@ def upgrade() -> None:
         sa.Column("assessment_id", sa.Uuid(), nullable=True),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "sequence_number",
+            sa.BigInteger(),
+            sa.Identity(always=False),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
-        op.f("ix_audit_entries_actor_id_at"),
+        op.f("ix_audit_entries_actor_id_at_sequence_number"),
         "audit_entries",
-        ["actor_id", "at"],
+        ["actor_id", "at", "sequence_number"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_audit_entries_entity_id_at"),
+        op.f("ix_audit_entries_assessment_id"),
         "audit_entries",
-        ["entity_id", "at"],
+        ["assessment_id"],
+        unique=False,
+        postgresql_where=sa.text("assessment_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_entity_id"), "audit_entries", ["entity_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_org_id_at_sequence_number"),
+        "audit_entries",
+        ["org_id", "at", "sequence_number"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_audit_entries_org_id_at"),
+        op.f("ix_audit_entries_org_id_entity_at"),
         "audit_entries",
-        ["org_id", "at"],
+        ["org_id", "entity", "at"],
         unique=False,
     )
     op.create_table(
@@ -560,6 +576,13 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
