@@ -1,3 +1,4 @@
+import { createContext, useContext, useEffect, useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -12,18 +13,32 @@ const ENTERING_ANIMATION = {
   animationTimingFunction: "ease-out",
 };
 
+/** Lets a nested sheet hide the sheet below it from screen readers. */
+const SetIsCoveredContext = createContext(null);
+
+function useCoverParentSheet() {
+  const setIsParentCovered = useContext(SetIsCoveredContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+}
+
 /** The modal, backdrop and surface of a Sheet. */
 export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDialog = useIsWideLayout();
   const isMotionReduced = useReducedMotion();
+  const [isCovered, setIsCovered] = useState(false);
+  useCoverParentSheet();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       {/* On Android, a modal is outside the app's own gesture root. */}
@@ -57,7 +72,9 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
               !isMotionReduced && ENTERING_ANIMATION,
             ]}
           >
-            {children}
+            <SetIsCoveredContext value={setIsCovered}>
+              {children}
+            </SetIsCoveredContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
