@@ -2,9 +2,12 @@ import { i18n } from "#locales";
 
 import { formatDuration, HOUR_MS } from "../time";
 
+const WARNING_THRESHOLD_MS = 8 * HOUR_MS;
+const DANGER_THRESHOLD_MS = HOUR_MS;
+
 function getDeadlineTone(remainingMs) {
-  if (remainingMs <= HOUR_MS) return "danger";
-  return remainingMs <= 8 * HOUR_MS ? "warning" : "accent";
+  if (remainingMs <= DANGER_THRESHOLD_MS) return "danger";
+  return remainingMs <= WARNING_THRESHOLD_MS ? "warning" : "accent";
 }
 
 /** Returns the `label`, `tone` and `progress` of a holding power's countdown. */

@@ -32,7 +32,7 @@ export function AssessmentDetail({ assessmentId, frame: Frame }) {
   const query = useAssessmentQuery(assessmentId);
   const assessment = query.data;
 
-  if (!assessment || query.error?.code === "not_found") {
+  if (!assessment) {
     return (
       <Frame title={t("detail.title")}>
         <QueryView query={query} />

@@ -8,6 +8,7 @@ import {
   CallButton,
   Card,
   Column,
+  MeetingDetailsText,
   RequestSummary,
   Row,
   showToast,
@@ -50,6 +51,7 @@ export function RequestCard({ booking, now, onAccepted }) {
   return (
     <Card>
       <RequestSummary booking={booking} now={now} />
+      <MeetingDetailsText text={booking.details?.meetingDetails} />
       {!isRequest && (
         <Banner
           tone="warning"

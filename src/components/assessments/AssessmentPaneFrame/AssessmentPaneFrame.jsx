@@ -5,7 +5,7 @@ import { sizes, spacing } from "#styles";
 import { Column, Row } from "../../layout";
 import { AppText } from "../../texts";
 
-/** Takes the place of Screen for a detail that is shown beside its list. */
+/** Replaces Screen for a detail beside its list. `footer` goes in the header. */
 export function AssessmentPaneFrame({
   title,
   subtitle,

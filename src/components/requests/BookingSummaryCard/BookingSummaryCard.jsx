@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { formatTimeAndPlace, getBookingState } from "#utils";
 
@@ -13,8 +14,8 @@ export function BookingSummaryCard({ booking, now, isSelected, onPress }) {
 
   return (
     <Card outline={isSelected && "primary"} onPress={onPress}>
-      <Row>
-        <Column gap="none" isFlexible>
+      <Row canWrap>
+        <Column gap="none" style={styles.text}>
           <AppText variant="subheading">{formatTimeAndPlace(booking)}</AppText>
           <AppText variant="secondary" color="textMuted">
             {details
@@ -30,3 +31,7 @@ export function BookingSummaryCard({ booking, now, isSelected, onPress }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexBasis: 190 },
+});

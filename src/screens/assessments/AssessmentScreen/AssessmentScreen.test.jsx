@@ -3,6 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import {
   createId,
   createTestServer,
+  pressButton,
   renderScreen,
   setIsOffline,
 } from "#testing";
@@ -13,9 +14,6 @@ import {
   getOffsetTime,
 } from "../../../../dev/testing/assessmentRecords";
 import { AssessmentScreen } from "./AssessmentScreen";
-
-const pressButton = async (name) =>
-  userEvent.press((await screen.findAllByRole("button", { name })).at(-1));
 
 async function renderAssessment(fields, role = "amhp") {
   const server = createTestServer({ user: { role } });

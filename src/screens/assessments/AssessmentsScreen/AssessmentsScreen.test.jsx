@@ -1,7 +1,12 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { AssessmentPrefetcher } from "#blocks";
-import { createTestServer, renderScreen, setWindowWidth } from "#testing";
+import {
+  createTestServer,
+  pressButton,
+  renderScreen,
+  setWindowWidth,
+} from "#testing";
 
 import { buildAssessment } from "../../../../dev/testing/assessmentRecords";
 import { AssessmentsScreen } from "./AssessmentsScreen";
@@ -15,9 +20,7 @@ beforeEach(() => {
 test("leads from the empty list to Search", async () => {
   const { navigation } = await renderScreen(AssessmentsScreen, { server });
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Find a doctor" })
-  );
+  await pressButton("Find a doctor");
 
   expect(navigation.getCurrentRoute().name).toBe("Search");
 });
@@ -40,9 +43,7 @@ test("opens an assessment on its own screen", async () => {
   const [{ id }] = server.addRecords("/assessments", [buildAssessment()]);
   const { navigation } = await renderScreen(AssessmentsScreen, { server });
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: /LAM-20417/ })
-  );
+  await pressButton(/LAM-20417/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: "Assessment",
@@ -57,9 +58,7 @@ test("opens an assessment beside the list in the wide layout", async () => {
   await renderScreen(AssessmentsScreen, { server });
   await setWindowWidth(1440);
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: /LAM-20417/ })
-  );
+  await pressButton(/LAM-20417/);
 
   expect(
     await screen.findByRole("button", { name: "Mark complete" })
@@ -73,11 +72,9 @@ test("takes over a colleague's assessment after confirmation", async () => {
   server.setResponse("takeOverAssessment", assessment);
   const { navigation } = await renderScreen(AssessmentsScreen, { server });
   await userEvent.press(screen.getByRole("tab", { name: "Team" }));
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Take over A-7K3M9C" })
-  );
+  await pressButton("Take over A-7K3M9C");
 
-  await userEvent.press(screen.getByRole("button", { name: "Take over" }));
+  await pressButton("Take over");
 
   expect(server.getCalls("takeOverAssessment")).toHaveLength(1);
   expect(navigation.getCurrentRoute().params).toEqual({

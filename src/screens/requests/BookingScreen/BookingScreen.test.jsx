@@ -1,6 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { createId, createTestServer, renderScreen } from "#testing";
+import {
+  createId,
+  createTestServer,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { buildBooking } from "../../../../dev/testing/assessmentRecords";
 import { BookingScreen } from "./BookingScreen";
@@ -12,9 +17,6 @@ const details = {
   meetingDetails: "Use the side entrance",
   otherDoctors: [{ name: "Sara Khan", phones: ["+447700900789"] }],
 };
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 function renderBooking(fields) {
   const server = createTestServer();

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   createTestServer,
+  pressButton,
   renderApp,
   renderScreen,
   setIsOffline,
@@ -9,9 +10,6 @@ import {
 
 import { buildBooking } from "../../../../dev/testing/assessmentRecords";
 import { RequestsScreen } from "./RequestsScreen";
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 function createServer(bookingsByGroup) {
   const server = createTestServer();

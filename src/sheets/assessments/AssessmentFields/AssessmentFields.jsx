@@ -68,7 +68,7 @@ export function DateAndTimeFields({ control, dateLabel, timeLabel }) {
           label={dateLabel ?? t("fields.date")}
         />
       </View>
-      <View style={styles.narrowField}>
+      <View style={styles.timeField}>
         <TimeField
           control={control}
           name="time"
@@ -81,5 +81,6 @@ export function DateAndTimeFields({ control, dateLabel, timeLabel }) {
 
 const styles = StyleSheet.create({
   narrowField: { flexGrow: 1, flexBasis: 110 },
+  timeField: { flexGrow: 1, flexBasis: 132 },
   wideField: { flexGrow: 2, flexBasis: 156 },
 });

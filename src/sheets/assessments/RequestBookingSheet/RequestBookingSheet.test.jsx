@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import {
   createId,
   createTestServer,
+  pressButton,
   renderScreen,
   setIsOffline,
 } from "#testing";
@@ -38,14 +39,11 @@ async function enterServiceUser(initials = "j.m.") {
   await userEvent.type(screen.getByLabelText("Local reference"), "LAM-1");
 }
 
-const pressSend = () =>
-  userEvent.press(screen.getByRole("button", { name: "Send request" }));
-
 test("creates an assessment from the search values and asks the doctor", async () => {
   const { server, onRequested } = await renderSheet();
   await enterServiceUser();
 
-  await pressSend();
+  await pressButton("Send request");
 
   const [{ body }] = server.getCalls("createAssessment");
   expect(body).toMatchObject({
@@ -66,7 +64,7 @@ test("uses a chosen open assessment without creating one", async () => {
     await screen.findByRole("radio", { name: /LAM-20417/ })
   );
 
-  await pressSend();
+  await pressButton("Send request");
 
   await waitFor(() => expect(onRequested).toHaveBeenCalledWith(assessment.id));
   expect(server.getCalls("createAssessment")).toEqual([]);
@@ -76,7 +74,7 @@ test("refuses a full name in place of initials", async () => {
   const { server } = await renderSheet();
   await enterServiceUser("John Smith");
 
-  await pressSend();
+  await pressButton("Send request");
 
   expect(screen.getByText("Enter 1 to 4 letters")).toBeOnTheScreen();
   expect(server.getCalls("createAssessment")).toEqual([]);
@@ -87,7 +85,7 @@ test("fails at once offline and keeps the input", async () => {
   await enterServiceUser();
   await setIsOffline(true);
 
-  await pressSend();
+  await pressButton("Send request");
 
   expect(
     await screen.findByText("You're offline — try again when connected")
@@ -99,10 +97,10 @@ test("reuses the created assessment when the request is retried", async () => {
   const { server } = await renderSheet();
   server.setError("requestBookings", { status: 0 });
   await enterServiceUser();
-  await pressSend();
+  await pressButton("Send request");
   await screen.findByText(/try again/i);
 
-  await pressSend();
+  await pressButton("Send request");
 
   expect(server.getCalls("createAssessment")).toHaveLength(1);
   expect(server.getCalls("requestBookings")).toHaveLength(2);
