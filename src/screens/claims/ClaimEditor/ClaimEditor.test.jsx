@@ -1,0 +1,167 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+
+import { createId, renderScreen, setIsOffline } from "#testing";
+
+import {
+  buildClaim,
+  buildClaimableAssessment,
+  createDoctorClaimsServer,
+} from "../../../../dev/testing/claimRecords";
+import { EditClaimScreen, NewClaimScreen } from ".";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+}));
+
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+
+async function renderNewClaim(fields) {
+  const assessment = buildClaimableAssessment(fields);
+  const server = createDoctorClaimsServer({ assessments: [assessment] });
+  await renderScreen(NewClaimScreen, {
+    server,
+    params: { assessmentId: assessment.assessmentId },
+  });
+  await screen.findByLabelText("Miles");
+  return server;
+}
+
+function renderExistingClaim(fields) {
+  const claim = buildClaim({ status: "draft", ...fields });
+  const server = createDoctorClaimsServer({ claims: [claim] });
+  return renderScreen(EditClaimScreen, {
+    server,
+    params: { claimId: claim.id },
+  });
+}
+
+test("updates the total as miles and expenses are typed", async () => {
+  await renderNewClaim();
+
+  await userEvent.paste(screen.getByLabelText("Miles"), "12.5");
+  await userEvent.paste(screen.getByLabelText("Expenses"), "£4.5");
+
+  expect(screen.getByText("£210.13")).toBeOnTheScreen();
+});
+
+test("uses the fee types of the chosen payer", async () => {
+  await renderNewClaim();
+
+  await pressButton("Paying organisation: Riverside ICB");
+  await userEvent.press(screen.getByRole("radio", { name: /Fell ICB/ }));
+
+  expect(screen.getByRole("radio", { name: "Visit · £180.00" })).toBeChecked();
+});
+
+test("saves nothing without a payer or with too many miles", async () => {
+  const server = await renderNewClaim({ suggestedPayerId: null });
+  await userEvent.paste(screen.getByLabelText("Miles"), "501");
+
+  await pressButton("Review claim");
+
+  expect(await screen.findByText(/Enter 0 to 500 miles/)).toBeOnTheScreen();
+  expect(screen.getByText("Choose who pays this claim")).toBeOnTheScreen();
+  expect(server.getCalls("createClaim")).toEqual([]);
+});
+
+test("allows submission of an offline draft only once it has synced", async () => {
+  const server = await renderNewClaim();
+  await setIsOffline(true);
+  await pressButton("Review claim");
+  expect(
+    await screen.findByRole("button", { name: "Submit claim" })
+  ).toBeDisabled();
+
+  await setIsOffline(false);
+
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Submit claim" })).toBeEnabled()
+  );
+  expect(server.getCalls("createClaim")).toHaveLength(1);
+});
+
+test("requires the declaration", async () => {
+  const { server } = await renderExistingClaim();
+  await pressButton("Review claim");
+
+  await pressButton("Submit claim");
+
+  expect(
+    await screen.findByText("Confirm the declaration to submit")
+  ).toBeOnTheScreen();
+  expect(server.getCalls("submitClaim")).toEqual([]);
+});
+
+test("resubmits a rejected claim and opens its detail", async () => {
+  const { server, navigation } = await renderExistingClaim({
+    status: "rejected",
+  });
+  await pressButton("Review claim");
+  await userEvent.press(
+    await screen.findByRole("checkbox", { name: /I confirm/ })
+  );
+
+  await pressButton("Submit claim");
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe("Claim"));
+  expect(server.getCalls("submitClaim")).toMatchObject([
+    { body: { isDeclarationAccepted: true } },
+  ]);
+});
+
+test("shows a submitted claim read-only", async () => {
+  await renderExistingClaim({ status: "submitted" });
+
+  expect(await screen.findByText(/can't be changed/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Miles")).not.toBeOnTheScreen();
+});
+
+test("explains why an assessment cannot be claimed for", async () => {
+  const { assessmentId } = buildClaimableAssessment();
+
+  await renderScreen(NewClaimScreen, {
+    server: createDoctorClaimsServer(),
+    params: { assessmentId },
+  });
+
+  expect(await screen.findByText("Nothing to claim yet")).toBeOnTheScreen();
+});
+
+test("refuses an oversized receipt as soon as it is picked", async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ name: "scan.pdf", size: 30_000_000 }],
+  });
+  await renderNewClaim();
+
+  await pressButton("Files");
+
+  expect(await screen.findByText(/This file is over 20 MB/)).toBeOnTheScreen();
+});
+
+test("links to Settings when the camera permission is denied", async () => {
+  await renderNewClaim();
+
+  await pressButton("Camera");
+
+  expect(
+    await screen.findByRole("button", { name: "Open Settings" })
+  ).toBeOnTheScreen();
+});
+
+test("deletes a removed receipt on saving", async () => {
+  const attachment = {
+    id: createId(),
+    fileName: "taxi.pdf",
+    mediaType: "application/pdf",
+  };
+  const { server } = await renderExistingClaim({ attachments: [attachment] });
+  await pressButton("Remove taxi.pdf");
+
+  await pressButton("Review claim");
+
+  await screen.findByText("Check and submit");
+  expect(server.getCalls("deleteClaimAttachment")).toHaveLength(1);
+});
