@@ -104,6 +104,24 @@ test("acceptance check 12: a draft and its receipt are saved offline and sync on
   });
 });
 
+test("an offline draft keeps what is being typed while it syncs", async ({
+  openApp,
+}) => {
+  const { doctor, page } = await openClaimableList(openApp);
+  await getButton(page, /^Start claim/).click();
+  await getMilesField(page).waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, "Save draft").click();
+  await getButton(page, /Pending sync/).click();
+  await getMilesField(page).fill("7");
+
+  await page.context().setOffline(false);
+  await page.waitForResponse(/\/api\/claims\/[\da-f-]{36}$/);
+
+  await expect(getMilesField(page)).toHaveValue("7");
+  expect(await fetchOnlyClaim(doctor)).toMatchObject({ miles: 0 });
+});
+
 test("a refused receipt is named, and the draft is kept with the other receipts", async ({
   openApp,
 }) => {

@@ -10,7 +10,8 @@ from tercet.claims.transitions import TRANSITIONS_BY_TARGET
 from tercet.core.transaction import Transaction
 from tercet.notifications.email_queue import queue_notification_email
 from tercet.notifications.service import notify_user
-from tercet.users.models import EmailCategory, Role, User, UserStatus
+from tercet.users.models import EmailCategory, User
+from tercet.users.queries import list_admin_ids
 
 # The reason for a rejection is free text, so it stays out of the email.
 EMAIL_TEMPLATES = {
@@ -24,17 +25,6 @@ EMAIL_TEMPLATES = {
         "Your claim {reference} for {total} has been marked as paid.",
     ),
 }
-
-
-async def fetch_admin_ids(transaction: Transaction, org_id: UUID) -> Sequence[UUID]:
-    admin_ids = await transaction.session.scalars(
-        select(User.id).where(
-            User.verifying_org_id == org_id,
-            User.role == Role.ADMIN,
-            User.status == UserStatus.VERIFIED,
-        )
-    )
-    return admin_ids.all()
 
 
 def get_message_params(claim: Claim) -> dict[str, str]:
@@ -64,7 +54,7 @@ def emit_claim_changed(
 
 
 async def notify_submission(transaction: Transaction, claim: Claim) -> None:
-    admin_ids = await fetch_admin_ids(transaction, claim.paying_org_id)
+    admin_ids = await list_admin_ids(transaction, claim.paying_org_id)
     for admin_id in admin_ids:
         notify_status(transaction, admin_id, claim)
     emit_claim_changed(transaction, claim, admin_ids)
@@ -73,7 +63,7 @@ async def notify_submission(transaction: Transaction, claim: Claim) -> None:
 async def notify_decisions(transaction: Transaction, claims: Sequence[Claim]) -> None:
     """Notify the doctors of `claims`, which share a payer and a status."""
     org_id, status = claims[0].paying_org_id, claims[0].status
-    admin_ids = await fetch_admin_ids(transaction, org_id)
+    admin_ids = await list_admin_ids(transaction, org_id)
     if status in EMAIL_TEMPLATES:
         await queue_decision_emails(transaction, claims, *EMAIL_TEMPLATES[status])
     for claim in claims:

@@ -12,7 +12,7 @@ from tercet.organisations.models import OrganisationType
 MAX_FEE_TYPE_COUNT = 20
 MAX_FEE_TYPE_LENGTH = 60
 MAX_AMOUNT_PENCE = 1_000_000
-MAX_MILEAGE_RATE_PENCE = 1000
+MAX_MILEAGE_RATE_PENCE = 999
 
 
 def normalise_fee_rates(fee_rates: dict[str, int]) -> dict[str, int]:

@@ -120,7 +120,9 @@ async def test_inbox_sorts_across_pages(admin_client, add_claim, sort, order):
 async def test_list_filters_by_assessment(doctor_client, add_claim, draft):
     await add_claim()
 
-    ids = await fetch_all_values(doctor_client, "id", assessmentId=str(draft.assessment_id))
+    ids = await fetch_all_values(
+        doctor_client, "id", assessmentId=str(draft.assessment_id)
+    )
 
     assert ids == [str(draft.id)]
 

@@ -30,10 +30,9 @@ export function useClaim(claimId, { isEnabled = true } = {}) {
   const query = useQuery({
     ...getClaimQueryOptions(claimId),
     enabled:
-      isEnabled && outboxItems.every(({ operation }) => operation === "update"),
+      isEnabled && outboxItems.every(({ operation }) => operation !== "create"),
   });
-  const isAvailable = query.data && query.error?.code !== "not_found";
-  const claim = useOutboxOverlay("claim", isAvailable ? [query.data] : []).find(
+  const claim = useOutboxOverlay("claim", query.data && [query.data]).find(
     ({ id }) => id === claimId
   );
   const data = claim && {

@@ -30,7 +30,14 @@ export function useClaimInbox() {
   };
   const query = useClaimsQuery(
     { ...filterParams, sort, order },
-    { gcTime: MINUTE_MS }
+    {
+      gcTime: MINUTE_MS,
+      // Within a queue, the rows stay until those of a new search or order arrive.
+      placeholderData: (data, previousQuery) =>
+        previousQuery?.queryKey.at(-1).queue === filterParams.queue
+          ? data
+          : undefined,
+    }
   );
   const selection = useClaimSelection(query);
 

@@ -15,11 +15,13 @@ export const MAX_FEE_TYPE_COUNT = 20;
 
 /** Adds a rule with a message of its own. `isInvalid` also gets the ancestors. */
 function withRule(schema, isInvalid, messageKey) {
-  return schema.custom((value, helpers) =>
-    isInvalid(value, helpers.state.ancestors)
-      ? helpers.message({ custom: messageKey })
-      : value
-  );
+  return schema
+    .custom((value, helpers) =>
+      isInvalid(value, helpers.state.ancestors)
+        ? helpers.error("any.rule")
+        : value
+    )
+    .messages({ "any.rule": messageKey });
 }
 
 function parseMileageRate(text) {

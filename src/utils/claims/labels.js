@@ -9,11 +9,6 @@ export function formatClaimTitle({ assessedAt, district }) {
   return joinDetails(formatDate(assessedAt), district);
 }
 
-/** "JM · LAM-20417" */
-export function formatClaimSubtitle({ serviceUserInitials, localRef }) {
-  return joinDetails(serviceUserInitials, localRef);
-}
-
 /** "Today" or "3 days" while a claim waits; otherwise null. */
 export function formatClaimAge({ status, submittedAt }) {
   if (status === "paid" || status === "rejected") return null;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailRow } from "#components";
-import { formatClaimSubtitle, formatLongDate, joinDetails } from "#utils";
+import { formatServiceUserLabel, formatLongDate, joinDetails } from "#utils";
 
 /** The references of a claim, its assessment and its payment. */
 export function ClaimParticulars({ claim }) {
@@ -11,7 +11,7 @@ export function ClaimParticulars({ claim }) {
     paymentReference: claim.paymentReference,
     reference: claim.reference,
     assessment: joinDetails(claim.assessmentReference, claim.district),
-    serviceUser: formatClaimSubtitle(claim),
+    serviceUser: formatServiceUserLabel(claim),
     gmcNumber: claim.gmcNumber,
   };
 

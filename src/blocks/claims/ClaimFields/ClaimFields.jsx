@@ -30,10 +30,10 @@ export function ClaimFields({ editor, payers, isNew, onSubmit }) {
             control={control}
             name="miles"
             label={t("editor.miles")}
-            hint={t("editor.milesHint")}
-            suffix={
-              editor.rates &&
-              t("editor.mileageRate", { rate: editor.rates.mileageRatePence })
+            hint={
+              editor.rates
+                ? t("rates.perMile", { rate: editor.rates.mileageRatePence })
+                : t("editor.milesHint")
             }
             placeholder="0"
             inputMode="decimal"

@@ -1,5 +1,5 @@
 import { AppText, Column } from "#components";
-import { formatClaimSubtitle, formatClaimTitle } from "#utils";
+import { formatServiceUserLabel, formatClaimTitle } from "#utils";
 
 /** Identifies the assessment of a claim, or one that can be claimed for. */
 export function ClaimHeading({ item }) {
@@ -7,7 +7,7 @@ export function ClaimHeading({ item }) {
     <Column gap="none" isFlexible>
       <AppText variant="subheading">{formatClaimTitle(item)}</AppText>
       <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-        {formatClaimSubtitle(item)}
+        {formatServiceUserLabel(item)}
       </AppText>
     </Column>
   );

@@ -15,17 +15,13 @@ export function ExportClaimsButton({ filterParams }) {
   });
   const buttonProps = {
     icon: Download,
+    isLoading: isPending,
     label: t("actions.export"),
     onPress: () => mutate(filterParams),
   };
 
-  return isWideLayout || isPending ? (
-    <Button
-      isCompact
-      variant="secondary"
-      isLoading={isPending}
-      {...buttonProps}
-    />
+  return isWideLayout ? (
+    <Button isCompact variant="secondary" {...buttonProps} />
   ) : (
     <IconButton {...buttonProps} />
   );

@@ -19,7 +19,9 @@ export function InboxTotals() {
       {["toReview", "approved"].map((queue) => (
         <StatCard
           key={queue}
-          label={t(`inbox.totals.${queue}`)}
+          label={t(`inbox.totals.${queue}`, {
+            context: isWideLayout ? undefined : "short",
+          })}
           value={totals?.[queue].claimCount ?? MISSING_VALUE}
           detail={totals && formatPence(totals[queue].totalPence)}
         />

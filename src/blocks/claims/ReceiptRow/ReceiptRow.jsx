@@ -41,7 +41,7 @@ export function ReceiptRow({ claimId, receipt, onRemove }) {
           {uri && (
             <Image
               source={{ uri }}
-              alt=""
+              accessibilityLabel={t("receipts.photo", { fileName })}
               cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />

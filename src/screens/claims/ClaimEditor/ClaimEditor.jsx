@@ -16,7 +16,7 @@ import {
 import { useClaimForm, useDisclosure } from "#hooks";
 import { SubmitClaimSheet } from "#sheets";
 import {
-  formatClaimSubtitle,
+  formatServiceUserLabel,
   formatClaimTitle,
   formatPence,
   joinDetails,
@@ -77,7 +77,7 @@ export function ClaimEditor({ title, claim, payers }) {
       title={title}
       subtitle={joinDetails(
         formatClaimTitle(claim),
-        formatClaimSubtitle(claim)
+        formatServiceUserLabel(claim)
       )}
       actions={
         claim.status === "draft" && (

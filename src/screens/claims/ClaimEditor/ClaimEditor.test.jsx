@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
-import { createId, renderScreen, setIsOffline } from "#testing";
+import { createId, pressButton, renderScreen, setIsOffline } from "#testing";
 
 import {
   buildClaim,
@@ -14,9 +14,6 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
 }));
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 async function renderNewClaim(fields) {
   const assessment = buildClaimableAssessment(fields);
@@ -158,6 +155,7 @@ test("deletes a removed receipt on saving", async () => {
     mediaType: "application/pdf",
   };
   const { server } = await renderExistingClaim({ attachments: [attachment] });
+  server.setResponse("deleteClaimAttachment", {});
   await pressButton("Remove taxi.pdf");
 
   await pressButton("Review claim");

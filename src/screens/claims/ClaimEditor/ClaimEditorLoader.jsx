@@ -13,14 +13,14 @@ import { ClaimEditor } from "./ClaimEditor";
 export function ClaimEditorLoader({ title, query }) {
   const { t } = useTranslation("claims");
   const payersQuery = usePayersWithRatesQuery();
-  const claim = query.data;
-  // An editor that has opened stays open through its own submission.
-  const [isOpen, setIsOpen] = useState(false);
-  if (!isOpen && claim && (!claim.status || isClaimEditable(claim))) {
-    setIsOpen(true);
+  // An open editor keeps its input while its claim syncs, reloads or is submitted.
+  const [openedClaim, setOpenedClaim] = useState(null);
+  const claim = query.data ?? openedClaim;
+  if (!openedClaim && claim && (!claim.status || isClaimEditable(claim))) {
+    setOpenedClaim(claim);
   }
 
-  if (claim && !isOpen) {
+  if (claim && !openedClaim) {
     return <ClaimScreen route={{ params: { claimId: claim.id } }} />;
   }
   if (claim && payersQuery.data) {

@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen, setWindowWidth } from "#testing";
+import {
+  createTestServer,
+  pressButton,
+  renderScreen,
+  setWindowWidth,
+} from "#testing";
 
 import { buildClaim } from "../../../../dev/testing/claimRecords";
 import { ClaimInboxScreen } from "./ClaimInboxScreen";
@@ -10,9 +15,6 @@ const LATEST_CHANGE = {
   byUserName: "Sam Reid",
   at: "2026-01-14T10:05:00Z",
 };
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 async function renderInbox(claims) {
   const server = createTestServer({ user: { role: "admin" } });

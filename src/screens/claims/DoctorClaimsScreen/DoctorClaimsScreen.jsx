@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ClaimPane, DoctorClaimList, ExportClaimsButton } from "#blocks";
 import { Screen, SplitView } from "#components";
+import { useDoctorClaims } from "#hooks";
 import { useIsWideLayout } from "#styles";
 
 const LIST_WIDTH = 420;
@@ -10,11 +11,14 @@ const LIST_WIDTH = 420;
 export function DoctorClaimsScreen({ navigation }) {
   const { t } = useTranslation("claims");
   const isWideLayout = useIsWideLayout();
-  const [openClaimId, setOpenClaimId] = useState(null);
+  const { claims } = useDoctorClaims();
+  const [chosenClaimId, setChosenClaimId] = useState(null);
+  const openClaimId =
+    chosenClaimId ?? claims.find(({ status }) => status !== "draft")?.id;
 
   function openClaim({ id: claimId, status }) {
     if (status === "draft") navigation.navigate("EditClaim", { claimId });
-    else if (isWideLayout) setOpenClaimId(claimId);
+    else if (isWideLayout) setChosenClaimId(claimId);
     else navigation.navigate("Claim", { claimId });
   }
 

@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { renderScreen } from "#testing";
+import { pressButton, renderScreen } from "#testing";
 
 import {
   buildClaim,
@@ -35,9 +35,7 @@ test("shows what each payer owes", async () => {
   });
   await renderScreen(DoctorClaimsScreen, { server });
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: /Awaiting payment/ })
-  );
+  await pressButton(/Awaiting payment/);
 
   expect(screen.getByText("Fell ICB")).toBeOnTheScreen();
   expect(screen.getByText("£1,027.00")).toBeOnTheScreen();

@@ -1,12 +1,9 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen } from "#testing";
+import { createTestServer, pressButton, renderScreen } from "#testing";
 
 import { RATES } from "../../../../dev/testing/claimRecords";
 import { OrganisationSettingsScreen } from "./OrganisationSettingsScreen";
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 async function renderSettings(fields) {
   const server = createTestServer({ user: { role: "admin" } });

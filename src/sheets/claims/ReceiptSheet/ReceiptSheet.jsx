@@ -45,7 +45,9 @@ export function ReceiptSheet({ claimId, receipt, onClose }) {
           {(uri) => (
             <Image
               source={{ uri }}
-              alt={t("receipts.photo", { fileName: receipt.fileName })}
+              accessibilityLabel={t("receipts.photo", {
+                fileName: receipt.fileName,
+              })}
               cachePolicy="none"
               onLoad={({ source }) =>
                 setAspectRatio(source.width / source.height)
