@@ -1,6 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -25,10 +24,15 @@ import {
 
 const GRID_BY_PERIOD = { week: WeekGrid, month: MonthGrid };
 
-export function DiaryCalendar({ entries, selectedDate, onSelectDate }) {
+export function DiaryCalendar({
+  entries,
+  period,
+  selectedDate,
+  onSelectPeriod,
+  onSelectDate,
+}) {
   const { t } = useTranslation("diary");
   const nowMs = useNow(MINUTE_MS);
-  const [period, setPeriod] = useState("week");
   const Grid = GRID_BY_PERIOD[period];
   const today = toDateString(nowMs);
   const title = formatCalendarPeriod(selectedDate, period);
@@ -65,7 +69,7 @@ export function DiaryCalendar({ entries, selectedDate, onSelectDate }) {
             label: t(`calendar.${value}`),
           }))}
           value={period}
-          onChange={setPeriod}
+          onChange={onSelectPeriod}
         />
       </Row>
       <View role="radiogroup" aria-label={title}>

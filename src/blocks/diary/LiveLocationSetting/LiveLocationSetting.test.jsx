@@ -29,7 +29,7 @@ async function renderDuringAvailableNow({
     </>,
     { server, services: { location } }
   );
-  return { location, slot };
+  return { location, server, slot };
 }
 
 async function toggleSharing() {
@@ -47,7 +47,7 @@ test("turning sharing on asks for permission and runs updates until the slot end
 });
 
 test("turning sharing off stops the updates", async () => {
-  const { location, slot } = await renderDuringAvailableNow({
+  const { location, server, slot } = await renderDuringAvailableNow({
     permission: "granted",
     shareLiveLocation: true,
   });
@@ -55,7 +55,8 @@ test("turning sharing off stops the updates", async () => {
 
   await toggleSharing();
 
-  await waitFor(() => expect(location.liveUpdatesEndAt).toBeNull());
+  await waitFor(() => expect(server.getCalls("getProfile")).toHaveLength(2));
+  expect(location.liveUpdatesEndAt).toBeNull();
 });
 
 test("a denied permission disables sharing and links to Settings", async () => {

@@ -20,6 +20,7 @@ export function DiaryScreen({ navigation, route }) {
   const isWideLayout = useIsWideLayout();
   const today = toDateString(useNow(MINUTE_MS));
   const [date = today, setDate] = useState();
+  const [period, setPeriod] = useState("week");
   const query = useDiaryEntriesQuery(date);
   const failedSlotId = route.params?.failedSlotId;
 
@@ -28,7 +29,9 @@ export function DiaryScreen({ navigation, route }) {
       {(entries) => (
         <DiaryCalendar
           entries={entries}
+          period={period}
           selectedDate={date}
+          onSelectPeriod={setPeriod}
           onSelectDate={setDate}
         />
       )}

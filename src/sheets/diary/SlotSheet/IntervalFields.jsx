@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, DateField, Row, TimeField } from "#components";
-import { addDays, isCompleteDate } from "#utils";
+import { addDays, getIsoWeekday, isCompleteDate } from "#utils";
 
 export function IntervalFields({ form, isStartFixed }) {
   const { t } = useTranslation("diary");
@@ -27,8 +27,12 @@ export function IntervalFields({ form, isStartFixed }) {
   }
 
   function handleStartDateChange(date) {
+    if (!isCompleteDate(date)) return;
     const isOvernight = endDate === addDays(startDate, 1);
-    if (isCompleteDate(date)) setEndDate(addDays(date, isOvernight ? 1 : 0));
+    setEndDate(addDays(date, isOvernight ? 1 : 0));
+    if (form.getValues("weekdays").length === 1) {
+      form.setValue("weekdays", [getIsoWeekday(date)]);
+    }
   }
 
   function renderBoundary(dateName, timeName, onDateChange) {

@@ -5,9 +5,7 @@ import { ChipGroupField, SelectField, ToggleField } from "#components";
 import {
   addDays,
   formatDate,
-  getIsoWeekday,
   getOccurrenceOffsets,
-  isCompleteDate,
   ISO_WEEKDAYS,
   MAX_WEEK_COUNT,
 } from "#utils";
@@ -17,21 +15,14 @@ const WEEK_COUNTS = Array.from(
   (_, index) => index + 1
 );
 
-export function RecurrenceFields({ form }) {
+export function RecurrenceFields({ control }) {
   const { t } = useTranslation("diary");
-  const { control } = form;
   const { startDate, isRecurring, weekdays, occurrenceCount } = useWatch({
     control,
   });
   const offsets = isRecurring
     ? getOccurrenceOffsets(startDate, occurrenceCount, weekdays)
     : [];
-
-  function selectStartWeekday() {
-    if (isCompleteDate(startDate)) {
-      form.setValue("weekdays", [getIsoWeekday(startDate)]);
-    }
-  }
 
   return (
     <>
@@ -47,7 +38,6 @@ export function RecurrenceFields({ form }) {
               })
             : undefined
         }
-        onChange={selectStartWeekday}
       />
       {isRecurring && (
         <>

@@ -104,7 +104,7 @@ export function SlotSheet({ slot, date, failedItem, onSaved, onClose }) {
         label={t("slot.postcode")}
         hint={t("slot.postcodeHint")}
       />
-      {!slot && <RecurrenceFields form={form} />}
+      {!slot && <RecurrenceFields control={control} />}
       {Boolean(slot?.recurrenceGroupId) && (
         <SeriesFields control={control} slot={slot} />
       )}
