@@ -16,6 +16,9 @@ test("conversations", async ({ openApp }) => {
   await threadCard.click();
   await page.getByText("Is there parking on site?").waitFor();
   await captureScreen(page, "messages/thread");
+
+  await page.getByRole("button", { name: "Call someone" }).click();
+  await captureScreen(page, "messages/call");
 });
 
 test("conversation beside the list", async ({ openApp }) => {

@@ -1,10 +1,11 @@
 """Lists conversations and counts their unread messages."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Row, Select, func, select
+from sqlalchemy.orm import Bundle, aliased
 
 from tercet.assessments.models import Assessment
 from tercet.assessments.participants import build_participant_condition
@@ -15,7 +16,6 @@ from tercet.messages.models import Conversation, Message, ReadMarker
 from tercet.messages.schemas import (
     ConversationResponse,
     ConversationSummary,
-    MessageRecipient,
     UnreadMessageCount,
 )
 from tercet.messages.service import MESSAGE_COLUMNS, convert_message_row
@@ -49,22 +49,22 @@ def match_own_conversations(caller: Principal) -> ColumnElement[bool]:
     return Conversation.id.in_(direct_ids.union_all(thread_ids))
 
 
-async def list_conversations(
-    transaction: Transaction, caller: Principal, page: PageRequest
-) -> Page[ConversationSummary]:
-    _, peer_column = DIRECT_COLUMNS_BY_ROLE[caller.role]
+@cache
+def build_list_statement(role: Role) -> Select[*tuple[Any, ...]]:
+    """Build the part of the list query that is the same for every `role` user."""
+    _, peer_column = DIRECT_COLUMNS_BY_ROLE[role]
     peer = aliased(User)
-    statement = (
+    return (
         select(
             *MESSAGE_COLUMNS,
             Message.conversation_id,
-            Conversation.assessment_id,
-            Assessment.reference,
-            Assessment.district,
-            peer.id.label("peer_id"),
-            peer.name.label("peer_name"),
-            peer.role.label("peer_role"),
-            build_unread_count(caller.id).label("unread_count"),
+            Bundle("peer", peer.id, peer.name, peer.role),
+            Bundle(
+                "assessment",
+                Assessment.id,
+                Assessment.service_user_initials,
+                Assessment.local_ref,
+            ),
         )
         .select_from(Conversation)
         .join(
@@ -75,26 +75,26 @@ async def list_conversations(
         .join(User, User.id == Message.sender_id)
         .outerjoin(Assessment, Assessment.id == Conversation.assessment_id)
         .outerjoin(peer, peer.id == peer_column)
-        .where(match_own_conversations(caller))
     )
 
+
+async def list_conversations(
+    transaction: Transaction, caller: Principal, page: PageRequest
+) -> Page[ConversationSummary]:
     def convert_row(row: Row[*tuple[Any, ...]]) -> ConversationSummary:
         return ConversationSummary(
             id=row.conversation_id,
-            peer=row.peer_id
-            and MessageRecipient(
-                id=row.peer_id, name=row.peer_name, role=row.peer_role
-            ),
-            assessment_id=row.assessment_id,
-            assessment_reference=row.reference,
-            assessment_district=row.district,
+            peer=row.peer if row.peer.id else None,
+            assessment=row.assessment if row.assessment.id else None,
             unread_count=row.unread_count,
             last_message=convert_message_row(transaction, row),
         )
 
     return await fetch_page(
         transaction.session,
-        statement,
+        build_list_statement(caller.role)
+        .add_columns(build_unread_count(caller.id).label("unread_count"))
+        .where(match_own_conversations(caller)),
         page,
         sort_columns=[Message.created_at, Conversation.id],
         convert_row=convert_row,
@@ -123,10 +123,8 @@ async def get_conversation(
     )
     message_count, unread_count = counts.one_or_none() or (0, 0)
     return ConversationResponse(
-        recipients=[
-            MessageRecipient.model_validate(user) for user in access.recipients
-        ],
-        assessment_reference=access.assessment.reference if access.assessment else None,
+        recipients=access.recipients,
+        assessment=access.assessment,
         can_send=access.can_send,
         message_count=message_count,
         unread_count=unread_count,

@@ -27,27 +27,35 @@ class MessageResponse(ResponseModel):
     created_at: datetime
 
 
-class MessageRecipient(ResponseModel):
+class ConversationPeer(ResponseModel):
     id: UUID
     name: str
     role: Role
 
 
+class MessageRecipient(ConversationPeer):
+    phones: list[str]
+
+
+class ConversationAssessment(ResponseModel):
+    id: UUID
+    service_user_initials: str
+    local_ref: str
+
+
 class ConversationSummary(ResponseModel):
-    """`peer` is set for direct messages, the assessment fields for a thread."""
+    """`peer` is set for direct messages, `assessment` for a thread."""
 
     id: UUID
-    peer: MessageRecipient | None
-    assessment_id: UUID | None
-    assessment_reference: str | None
-    assessment_district: str | None
+    peer: ConversationPeer | None
+    assessment: ConversationAssessment | None
     unread_count: int
     last_message: MessageResponse
 
 
 class ConversationResponse(ResponseModel):
     recipients: list[MessageRecipient]
-    assessment_reference: str | None
+    assessment: ConversationAssessment | None
     can_send: bool
     message_count: int
     unread_count: int

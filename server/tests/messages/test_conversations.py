@@ -18,7 +18,7 @@ async def test_list_holds_both_kinds_with_the_latest_first(
     assert (direct["peer"]["name"], direct["unreadCount"]) == ("Alex Morgan", 2)
     assert direct["lastMessage"]["text"] == "Free tomorrow?"
     assert (thread["peer"], thread["unreadCount"]) == (None, 1)
-    assert thread["assessmentReference"] == assessment.reference
+    assert thread["assessment"]["id"] == str(assessment.id)
 
 
 async def test_conversation_without_messages_names_its_recipient(
@@ -27,8 +27,15 @@ async def test_conversation_without_messages_names_its_recipient(
     response = await create_client(amhp).get(f"/users/{doctor.id}/conversation")
 
     assert response.json() == {
-        "recipients": [{"id": str(doctor.id), "name": "Priya Nair", "role": "doctor"}],
-        "assessmentReference": None,
+        "recipients": [
+            {
+                "id": str(doctor.id),
+                "name": "Priya Nair",
+                "role": "doctor",
+                "phones": doctor.phones,
+            }
+        ],
+        "assessment": None,
         "canSend": True,
         "messageCount": 0,
         "unreadCount": 0,

@@ -1,4 +1,5 @@
 export * from "./AssessmentMessagesRow";
+export * from "./CallRecipientsButton";
 export * from "./ConversationList";
 export * from "./ConversationPane";
 export * from "./ConversationsButton";

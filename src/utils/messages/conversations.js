@@ -1,10 +1,11 @@
 import { i18n } from "#locales";
 
+import { formatServiceUserLabel } from "../assessments";
 import { formatUserName } from "../people";
 
 /** Returns the `title` and `subtitle` above an open conversation. */
-export function formatConversationHeader({ assessmentReference, recipients }) {
-  if (!assessmentReference) {
+export function formatConversationHeader({ assessment, recipients }) {
+  if (!assessment) {
     const [peer] = recipients;
     return {
       title: formatUserName(peer),
@@ -12,7 +13,7 @@ export function formatConversationHeader({ assessmentReference, recipients }) {
     };
   }
   return {
-    title: i18n.t("messages:thread.title", { reference: assessmentReference }),
+    title: formatServiceUserLabel(assessment),
     subtitle:
       recipients.map(formatUserName).join(", ") ||
       i18n.t("messages:thread.noRecipients"),
@@ -20,6 +21,6 @@ export function formatConversationHeader({ assessmentReference, recipients }) {
 }
 
 /** Returns the route params that identify a conversation of the list. */
-export function getConversationTarget({ peer, assessmentId }) {
-  return peer ? { userId: peer.id } : { assessmentId };
+export function getConversationTarget({ peer, assessment }) {
+  return peer ? { userId: peer.id } : { assessmentId: assessment.id };
 }

@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import { AppText, Card, Column, Divider, QueryView } from "#components";
+import { AppText, Card, Column, Divider, QueryView, Row } from "#components";
 import { useConversationQuery } from "#hooks";
 import { formatConversationHeader } from "#utils";
 
+import { CallRecipientsButton } from "../CallRecipientsButton";
 import { MessageComposer } from "../MessageComposer";
 import { MessageList } from "../MessageList";
 
@@ -15,14 +16,19 @@ export function ConversationPane({ target }) {
     const { title, subtitle } = formatConversationHeader(conversation);
     return (
       <Card style={styles.card}>
-        <Column gap="none">
-          <AppText variant="heading" headingLevel={2}>
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="textMuted">
-            {subtitle}
-          </AppText>
-        </Column>
+        <Row>
+          <Column gap="none" isFlexible>
+            <AppText variant="heading" headingLevel={2}>
+              {title}
+            </AppText>
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          </Column>
+          {conversation.canSend && (
+            <CallRecipientsButton recipients={conversation.recipients} />
+          )}
+        </Row>
         <Divider />
         <MessageList target={target} />
         <MessageComposer target={target} canSend={conversation.canSend} />

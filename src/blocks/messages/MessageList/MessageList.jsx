@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -25,8 +26,21 @@ export function MessageList({ target }) {
   const { t } = useTranslation("messages");
   const { id: currentUserId } = useCurrentUser();
   const query = useMessagesQuery(target);
-  const messages = getPageItems(query.data).reverse();
-  useReadMarker(target, messages.at(-1)?.sequence);
+  // FlashList scrolls to the end whenever it receives a new array.
+  const messages = useMemo(
+    () => getPageItems(query.data).reverse(),
+    [query.data]
+  );
+  const lastMessage = messages.at(-1);
+  const sentMessageId =
+    lastMessage?.senderId === currentUserId && lastMessage.id;
+  const listRef = useRef(null);
+  useReadMarker(target, lastMessage?.sequence);
+
+  // An incoming message scrolls the list only if it is already near the end.
+  useEffect(() => {
+    if (sentMessageId) listRef.current?.scrollToEnd({ animated: false });
+  }, [sentMessageId]);
 
   function fetchOlderMessages() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -67,6 +81,7 @@ export function MessageList({ target }) {
   );
   const list = (
     <FlashList
+      ref={listRef}
       role="log"
       aria-label={t("title")}
       tabIndex={0}

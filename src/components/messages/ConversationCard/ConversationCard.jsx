@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native";
 import {
   countCalendarDays,
   formatDay,
+  formatServiceUserLabel,
   formatTime,
   formatUserName,
-  joinDetails,
 } from "#utils";
 
 import { Card } from "../../cards/Card";
@@ -26,7 +26,7 @@ export function ConversationCard({
   onPress,
 }) {
   const { t } = useTranslation("messages");
-  const { peer, unreadCount, lastMessage } = conversation;
+  const { peer, assessment, unreadCount, lastMessage } = conversation;
   const { senderId, senderName, senderRole, text, createdAt } = lastMessage;
   const isOwn = senderId === currentUserId;
   const sender = isOwn
@@ -50,12 +50,7 @@ export function ConversationCard({
               numberOfLines={1}
               style={styles.flexible}
             >
-              {peer
-                ? formatUserName(peer)
-                : joinDetails(
-                    conversation.assessmentReference,
-                    conversation.assessmentDistrict
-                  )}
+              {peer ? formatUserName(peer) : formatServiceUserLabel(assessment)}
             </AppText>
             <AppText variant="caption" color="textMuted" isTabular>
               {formatSentAt(createdAt)}

@@ -16,9 +16,11 @@ const DIRECT_CONVERSATION = {
   lastMessage: { text: "On my way" },
 };
 const THREAD = {
-  assessmentId: createId(),
-  assessmentReference: "A-7K2M",
-  assessmentDistrict: "SE5",
+  assessment: {
+    id: createId(),
+    serviceUserInitials: "JM",
+    localRef: "LAM-20417",
+  },
 };
 
 function renderConversations(conversations) {
@@ -49,7 +51,11 @@ test("a conversation shows its last message and unread count", async () => {
 
 test.each([
   [/Dr Priya Nair/, "DirectMessages", { userId: DOCTOR.id }],
-  [/A-7K2M · SE5/, "AssessmentMessages", { assessmentId: THREAD.assessmentId }],
+  [
+    /JM · LAM-20417/,
+    "AssessmentMessages",
+    { assessmentId: THREAD.assessment.id },
+  ],
 ])("%s opens %s", async (label, name, params) => {
   const { navigation } = await renderConversations([
     DIRECT_CONVERSATION,

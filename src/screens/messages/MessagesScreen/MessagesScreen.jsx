@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { MessageComposer, MessageList } from "#blocks";
+import { CallRecipientsButton, MessageComposer, MessageList } from "#blocks";
 import { QueryView, Screen } from "#components";
 import { useConversationQuery } from "#hooks";
 import { formatConversationHeader } from "#utils";
@@ -20,6 +20,11 @@ export function MessagesScreen({ route }) {
       key={userId ?? assessmentId}
       title={t("title")}
       {...(conversation && formatConversationHeader(conversation))}
+      actions={
+        conversation?.canSend && (
+          <CallRecipientsButton recipients={conversation.recipients} />
+        )
+      }
       isScrollable={false}
       footer={
         conversation && (

@@ -9,7 +9,12 @@ import {
 
 import { MessagesScreen } from "./MessagesScreen";
 
-const AMHP = { id: createId(), name: "Alex Morgan", role: "amhp" };
+const AMHP = {
+  id: createId(),
+  name: "Alex Morgan",
+  role: "amhp",
+  phones: ["+447700900123"],
+};
 
 async function renderConversation(conversation) {
   const server = createTestServer({ user: { role: "doctor" } });
@@ -108,4 +113,20 @@ test("a closed conversation explains why it has no input", async () => {
 
   expect(screen.getByText(/no longer active/)).toBeVisible();
   expect(screen.queryByLabelText("Message")).toBeNull();
+});
+
+test("each of several recipients can be called", async () => {
+  const doctor = {
+    ...AMHP,
+    id: createId(),
+    name: "Tunde Okafor",
+    role: "doctor",
+  };
+  await renderConversation({ recipients: [AMHP, doctor] });
+
+  await userEvent.press(screen.getByRole("button", { name: "Call someone" }));
+
+  expect(
+    screen.getByRole("button", { name: "Call Dr Tunde Okafor" })
+  ).toBeVisible();
 });

@@ -1,0 +1,1 @@
+export { CallRecipientsButton } from "./CallRecipientsButton";
