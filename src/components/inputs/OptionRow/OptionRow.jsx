@@ -1,20 +1,11 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleDot from "lucide-react-native/icons/circle-dot";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { StyleSheet } from "react-native";
 
 import { radii, sizes, spacing } from "#styles";
 
 import { Touchable } from "../../buttons/Touchable";
-import { Icon } from "../../icons/Icon";
 import { Column } from "../../layout/Column";
 import { AppText } from "../../texts/AppText";
-
-const ICONS_BY_ROLE = {
-  checkbox: { checked: SquareCheck, unchecked: Square },
-  radio: { checked: CircleDot, unchecked: Circle },
-};
+import { OptionIndicator } from "./OptionIndicator";
 
 /** One checkbox or radio button with its label. */
 export function OptionRow({
@@ -33,11 +24,7 @@ export function OptionRow({
       style={styles.row}
       {...touchableProps}
     >
-      <Icon
-        icon={ICONS_BY_ROLE[role][isChecked ? "checked" : "unchecked"]}
-        color={isChecked ? "primary" : "inputBorder"}
-        size={24}
-      />
+      <OptionIndicator role={role} isChecked={isChecked} />
       {!isLabelHidden && (
         <Column gap="none" isFlexible>
           <AppText
