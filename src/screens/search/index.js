@@ -1,1 +1,3 @@
-export {};
+export * from "./DoctorDirectoryScreen";
+export * from "./DoctorScreen";
+export * from "./SearchScreen";

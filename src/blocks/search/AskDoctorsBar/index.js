@@ -1,0 +1,1 @@
+export { AskDoctorsBar } from "./AskDoctorsBar";

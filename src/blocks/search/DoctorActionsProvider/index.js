@@ -1,0 +1,4 @@
+export {
+  DoctorActionsProvider,
+  useDoctorActions,
+} from "./DoctorActionsProvider";

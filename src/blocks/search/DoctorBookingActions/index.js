@@ -1,0 +1,1 @@
+export { DoctorBookingActions } from "./DoctorBookingActions";

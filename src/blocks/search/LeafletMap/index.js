@@ -1,0 +1,1 @@
+export { LeafletMap } from "./LeafletMap";

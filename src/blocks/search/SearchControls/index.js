@@ -1,0 +1,1 @@
+export { SearchControls } from "./SearchControls";

@@ -1,0 +1,2 @@
+export { SearchMap } from "./SearchMap";
+export { isMapSupported } from "./isMapSupported";
