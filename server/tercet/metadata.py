@@ -12,7 +12,6 @@ import tercet.messages.models
 import tercet.notifications.models
 import tercet.organisations.models
 import tercet.postcodes.models
-import tercet.search.models
 import tercet.users.models  # noqa: F401
 from tercet.core.database import Base
 
