@@ -88,7 +88,7 @@ test("an empty search at the current location leads to the next time with a matc
   });
   await page.getByRole("button", { name: "Use my current location" }).click();
 
-  await page.getByRole("button", { name: /^Tomorrow 09:00/ }).click();
+  await page.getByRole("button", { name: "09:00 The next time" }).click();
 
   await expect(getResult(page)).toBeVisible();
 });

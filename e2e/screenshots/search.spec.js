@@ -55,7 +55,7 @@ test("search without a match", async ({ openApp }) => {
   await page.getByText("We can't find that postcode").waitFor();
   await captureScreen(page, "search/unknown-postcode");
 
-  await page.getByLabel("Assessment postcode").fill("DA11 0DG");
+  await page.getByLabel("Assessment postcode").fill("SS0 0RY");
   await getButton(page, "Widen to").waitFor();
   await captureScreen(page, "search/empty");
 });

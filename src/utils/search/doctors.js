@@ -28,7 +28,7 @@ export function formatDoctorAvailability(
   now = Date.now()
 ) {
   if (!availableFrom) return i18n.t("search:availability.none");
-  if (Date.parse(availableFrom) > now) {
+  if (Date.parse(availableFrom) > now || Date.parse(availableUntil) <= now) {
     return i18n.t("search:availability.window", {
       window: formatAvailabilityWindow(availableFrom, availableUntil),
     });

@@ -15,13 +15,14 @@ import {
   Row,
   SectionHeader,
 } from "#components";
-import { useDoctorSearchQuery } from "#hooks";
+import { useDoctorSearchQuery, useNow } from "#hooks";
 import {
   formatAvailabilityWindow,
   formatDay,
   formatDoctorName,
   formatLongDate,
   formatPhone,
+  formatTime,
   getPageItems,
 } from "#utils";
 
@@ -107,18 +108,26 @@ function PhoneNumbers({ doctor }) {
 
 function UpcomingSlots({ slots }) {
   const { t } = useTranslation("search");
+  const now = useNow();
 
   if (slots.length === 0) return <Banner message={t("doctor.noSlots")} />;
   return (
     <Card>
-      {slots.map(({ start, end }) => (
-        <DetailRow
-          key={`${start} ${end}`}
-          isTabular
-          label={formatDay(start)}
-          value={formatAvailabilityWindow(start, end)}
-        />
-      ))}
+      {slots.map(({ start, end }) => {
+        const isActive = Date.parse(start) <= now;
+        return (
+          <DetailRow
+            key={`${start} ${end}`}
+            isTabular
+            label={isActive ? t("when.now") : formatDay(start)}
+            value={
+              isActive
+                ? t("doctor.until", { time: formatTime(end) })
+                : formatAvailabilityWindow(start, end)
+            }
+          />
+        );
+      })}
     </Card>
   );
 }

@@ -17,7 +17,7 @@ export function Coastline({ map }) {
   useEffect(() => {
     if (!land) return;
     const options = { interactive: false, pane: "tilePane", fillOpacity: 1 };
-    const layers = Leaflet.layerGroup([
+    const layers = [
       Leaflet.rectangle(WORLD_BOUNDS, {
         ...options,
         color: colors.accentMuted,
@@ -28,8 +28,9 @@ export function Coastline({ map }) {
         fillColor: colors.surface,
         weight: 1,
       }),
-    ]).addTo(map);
-    return () => layers.remove();
+    ];
+    layers.forEach((layer) => layer.addTo(map));
+    return () => layers.forEach((layer) => layer.remove());
   }, [map, land, colors]);
 
   return null;

@@ -28,6 +28,8 @@ const MAP_OPTIONS = {
   zoomControl: false,
   // A zoom animation that outlives the map throws.
   zoomAnimation: false,
+  // The ResizeObserver replaces this.
+  trackResize: false,
   zoomSnap: 0.25,
   minZoom: 6,
   maxZoom: 15,
@@ -38,7 +40,8 @@ const MAP_OPTIONS = {
 };
 
 function getViewport(map) {
-  const bounds = map.getBounds();
+  // The inset keeps labels from being cut off at the edges.
+  const bounds = map.getBounds().pad(-0.08);
   return {
     map,
     pixelsPerLngDegree: map.getPixelWorldBounds().getSize().x / 360,

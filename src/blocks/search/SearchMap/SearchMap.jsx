@@ -3,11 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { IconButton } from "#components";
-import { radii, sizes, spacing, useColors } from "#styles";
+import { DOCTOR_PIN_SIZE, IconButton } from "#components";
+import { radii, spacing, useColors } from "#styles";
 import { clusterDoctors, formatDoctorName } from "#utils";
 
 import { DoctorResult } from "../DoctorResult";
+import { RESULT_LIST_WIDTH } from "../layout";
 import { MapCanvas } from "./MapCanvas";
 
 /** The searched area. Pressing a marker shows the cards of its doctors. */
@@ -20,7 +21,7 @@ export function SearchMap({ origin, radiusMiles, doctors, selection }) {
   const isOpen = (doctor) => openIds.includes(doctor.doctorId);
   const openDoctors = doctors.filter(isOpen);
   const clusters = pixelsPerLngDegree
-    ? clusterDoctors(doctors, sizes.touchTarget, pixelsPerLngDegree)
+    ? clusterDoctors(doctors, DOCTOR_PIN_SIZE, pixelsPerLngDegree)
     : [];
   const markers = clusters.map((cluster) => ({
     ...cluster,
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
     left: 0,
     bottom: 0,
     width: "100%",
-    maxWidth: 400,
+    maxWidth: RESULT_LIST_WIDTH,
     maxHeight: "75%",
     pointerEvents: "box-none",
   },

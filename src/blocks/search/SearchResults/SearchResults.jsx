@@ -16,10 +16,10 @@ import { getPageItems } from "#utils";
 
 import { AskDoctorsBar } from "../AskDoctorsBar";
 import { DoctorResult } from "../DoctorResult";
+import { RESULT_LIST_WIDTH } from "../layout";
 import { SearchMap, isMapSupported } from "../SearchMap";
 import { SearchSuggestions } from "../SearchSuggestions";
 
-const LIST_WIDTH = 400;
 const VIEW_NAMES = ["list", "map"];
 
 /** The doctors of `query` as a list or a map, or both in the wide layout. */
@@ -99,8 +99,8 @@ export function SearchResults({ query, criteria, selection }) {
       )}
     </Column>
   );
-  return map && isMapSupported() ? (
-    <SplitView listWidth={LIST_WIDTH} list={listPane} detail={map} />
+  return isMapSupported() ? (
+    <SplitView listWidth={RESULT_LIST_WIDTH} list={listPane} detail={map} />
   ) : (
     listPane
   );

@@ -1,13 +1,15 @@
 import Check from "lucide-react-native/icons/check";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, useColors } from "#styles";
-import { getNameInitials } from "#utils";
 
 import { Icon } from "../../icons/Icon";
 import { AppText } from "../../texts/AppText";
 
-/** The initials of a marker's doctor, or the number of its doctors. */
+export const DOCTOR_PIN_SIZE = 32;
+
+/** One doctor, or the number of doctors that share a marker. */
 export function DoctorPin({ marker }) {
   const colors = useColors();
   const { doctors, isOpen, isSelected } = marker;
@@ -24,14 +26,16 @@ export function DoctorPin({ marker }) {
           },
         ]}
       >
-        {isSelected ? (
-          <Icon icon={Check} color="onPrimary" size={18} />
-        ) : (
+        {doctors.length > 1 && !isSelected ? (
           <AppText variant="badge" color="onPrimary" allowFontScaling={false}>
-            {doctors.length > 1
-              ? doctors.length
-              : getNameInitials(doctors[0].name)}
+            {doctors.length}
           </AppText>
+        ) : (
+          <Icon
+            icon={isSelected ? Check : Stethoscope}
+            color="onPrimary"
+            size={16}
+          />
         )}
       </View>
     </View>
@@ -63,11 +67,11 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   doctor: {
-    width: 36,
-    height: 36,
+    width: DOCTOR_PIN_SIZE,
+    height: DOCTOR_PIN_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    borderWidth: 3,
+    borderWidth: 2,
     borderRadius: radii.round,
   },
   halo: {

@@ -1,1 +1,1 @@
-export { DoctorPin, OriginPin } from "./MapPins";
+export { DOCTOR_PIN_SIZE, DoctorPin, OriginPin } from "./MapPins";

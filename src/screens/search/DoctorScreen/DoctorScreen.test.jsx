@@ -1,7 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createId, createTestServer, renderScreen } from "#testing";
+import {
+  createId,
+  createTestServer,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { DoctorScreen } from "./DoctorScreen";
 
@@ -22,10 +27,6 @@ function createServer(fields) {
 
 const renderDoctor = (server) =>
   renderScreen(DoctorScreen, { server, params: { doctorId } });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 test("opens the dialler with the doctor's number", async () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import {
   createId,
   createTestServer,
+  pressButton,
   renderScreen,
   setIsOffline,
 } from "#testing";
@@ -61,13 +62,16 @@ async function renderAndSearch(server) {
   return result;
 }
 
-function renderForAssessment(server) {
+function renderForAssessment(server, fields) {
   const [assessment] = server.addRecords("/assessments", [
     {
       status: "booking",
+      requiredDoctorCount: 2,
+      acceptedDoctorCount: 0,
       postcode: "SE5 8AZ",
       scheduledAt: "2099-01-12T16:00:00Z",
       expertise: ["camhs"],
+      ...fields,
     },
   ]);
   const params = { assessmentId: assessment.id };
@@ -105,10 +109,10 @@ describe("criteria", () => {
     const server = createServer();
     await renderAndSearch(server);
 
-    await pressByRole("button", "Filters");
+    await pressButton("Filters");
     await pressByRole("checkbox", "CAMHS");
     await pressByRole("radio", "Female");
-    await pressByRole("button", "Show doctors");
+    await pressButton("Show doctors");
 
     await screen.findByText("Dr Sam Nair");
     expect(getLastCriteria(server)).toMatchObject({
@@ -119,10 +123,10 @@ describe("criteria", () => {
 
   test("refuses a radius above 50 miles", async () => {
     await renderAndSearch(createServer());
-    await pressByRole("button", "Distance: 10 miles");
+    await pressButton("Distance: 10 miles");
 
     await userEvent.paste(screen.getByLabelText("Another distance"), "80");
-    await pressByRole("button", "Show doctors");
+    await pressButton("Show doctors");
 
     expect(
       await screen.findByText("Choose a distance from 1 to 50 miles")
@@ -142,6 +146,14 @@ describe("criteria", () => {
     });
   });
 
+  test("starts a new search when the assessment is filled", async () => {
+    await renderForAssessment(createServer(), { acceptedDoctorCount: 2 });
+
+    expect(
+      await screen.findByText("Where is the assessment?")
+    ).toBeOnTheScreen();
+  });
+
   test("fails offline and keeps the postcode", async () => {
     await renderScreen(SearchScreen, { server: createServer() });
     await setIsOffline(true);
@@ -159,7 +171,7 @@ describe("criteria", () => {
     server.setResponse("suggestSearchAlternatives", { radiusMiles: 18 });
     await renderAndSearch(server);
 
-    await pressByRole("button", /Widen to 18 miles/);
+    await pressButton(/Widen to 18 miles/);
 
     await screen.findByText("No doctors match; widen the radius or time");
     expect(getLastCriteria(server).radiusMiles).toBe(18);
@@ -202,7 +214,7 @@ describe("asking", () => {
 
   test("limits a selection to five doctors", async () => {
     await renderAndSearch(createServer(createMatches(...Array(6).fill({}))));
-    await pressByRole("button", "Select");
+    await pressButton("Select");
 
     for (const name of NAMES.slice(0, 6)) {
       await pressByRole("checkbox", new RegExp(name));

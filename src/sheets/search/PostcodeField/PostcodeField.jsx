@@ -62,9 +62,7 @@ export function PostcodeInput({ value, error, onChange, ...inputProps }) {
         error={isUnknown ? getErrorMessage(postcodeQuery.error) : error}
         icon={MapPin}
         iconColor="primary"
-        suffix={
-          isLocating ? t("postcode.locating") : postcodeQuery.data?.areaName
-        }
+        suffix={postcodeQuery.data?.areaName}
         maxLength={20}
         autoCapitalize="characters"
         autoComplete="off"
@@ -73,9 +71,9 @@ export function PostcodeInput({ value, error, onChange, ...inputProps }) {
           <IconButton
             isPlain
             icon={LocateFixed}
-            color={isLocating ? "primary" : "textMuted"}
+            color="textMuted"
             label={t("postcode.useCurrentLocation")}
-            aria-busy={isLocating}
+            isLoading={isLocating}
             onPress={fillNearestPostcode}
           />
         }

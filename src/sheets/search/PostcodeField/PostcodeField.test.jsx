@@ -1,7 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
-import { createTestServer, renderScreen, setIsOffline } from "#testing";
+import {
+  createTestServer,
+  pressButton,
+  renderScreen,
+  setIsOffline,
+} from "#testing";
 
 import { PostcodeField } from "./PostcodeField";
 
@@ -27,11 +32,6 @@ async function renderField(permission = "granted") {
 
 const enterPostcode = (text) =>
   userEvent.paste(screen.getByLabelText("Postcode"), text);
-
-const pressCurrentLocation = () =>
-  userEvent.press(
-    screen.getByRole("button", { name: "Use my current location" })
-  );
 
 test("shows the area of a full postcode", async () => {
   await renderField();
@@ -65,7 +65,7 @@ test("normalises a postcode offline without an error", async () => {
 test("fills in the postcode nearest to the device", async () => {
   await renderField();
 
-  await pressCurrentLocation();
+  await pressButton("Use my current location");
 
   expect(await screen.findByText("Southwark")).toBeOnTheScreen();
   expect(screen.getByLabelText("Postcode")).toHaveDisplayValue("SE5 8AZ");
@@ -74,7 +74,7 @@ test("fills in the postcode nearest to the device", async () => {
 test("asks for a postcode when location permission is denied", async () => {
   await renderField("denied");
 
-  await pressCurrentLocation();
+  await pressButton("Use my current location");
 
   expect(await screen.findByText(/enter a postcode/i)).toBeOnTheScreen();
 });
