@@ -29,7 +29,7 @@ const LONG_NAMES = {
 test("doctor's claims", async ({ openApp }) => {
   const page = await openApp(await getSeededUser("Doctor"), "/claims");
   await getButton(page, /Awaiting payment/).waitFor();
-  await captureScreen(page, "claims/list");
+  await captureScreen(page, "claims/list", PHONE_VARIANTS);
 
   await getButton(page, /Awaiting payment/).click();
   await captureScreen(page, "claims/payer-totals", PHONE_VARIANTS);
@@ -38,6 +38,14 @@ test("doctor's claims", async ({ openApp }) => {
   await getButton(page, /Rejected/).click();
   await getButton(page, "Edit and resubmit").waitFor();
   await captureScreen(page, "claims/detail-rejected");
+});
+
+test("doctor's claims on a desktop", async ({ openApp }) => {
+  const page = await openApp(await getSeededUser("Doctor"), "/claims", {
+    viewport: VIEWPORTS.desktop,
+  });
+  await getButton(page, "Edit and resubmit").waitFor();
+  await captureScreen(page, "claims/list", WIDE_VARIANT);
 });
 
 test("claim editor", async ({ openApp }) => {

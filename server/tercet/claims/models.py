@@ -18,6 +18,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, Ciphertext, UuidPrimaryKey
 
+INBOX_SORT_COLUMN_NAMES = ("submitted_at", "assessed_at", "total_pence", "doctor_name")
+
 
 class ClaimStatus(StrEnum):
     DRAFT = "draft"
@@ -51,12 +53,12 @@ class Claim(Base):
         CheckConstraint(
             "total_pence = fee_pence + mileage_pence + expenses_pence", name="total"
         ),
-        Index(None, "paying_org_id", "submitted_at", "number"),
-        # One index for each sort order of a queue. The totals read the second.
-        Index(None, "paying_org_id", "queue", "submitted_at", "number"),
-        Index(None, "paying_org_id", "queue", "total_pence", "number"),
-        Index(None, "paying_org_id", "queue", "assessed_at", "number"),
-        Index(None, "paying_org_id", "queue", "doctor_name", "number"),
+        # Each sort order of the inbox, within one queue and across all of them.
+        *(
+            Index(None, *prefix, sort_column, "number")
+            for prefix in [("paying_org_id", "queue"), ("paying_org_id",)]
+            for sort_column in INBOX_SORT_COLUMN_NAMES
+        ),
         Index(None, "paying_org_id", "paid_on", "submitted_at"),
         Index(
             "ix_claims_search_text",
