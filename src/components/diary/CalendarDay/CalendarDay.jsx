@@ -2,27 +2,35 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radii, useColors } from "#styles";
-import { formatTimeSpan, formatWeekdayAndDate } from "#utils";
+import {
+  formatTimeSpan,
+  formatWeekdayAndDate,
+  getDayEntries,
+  toDateString,
+} from "#utils";
 
 import { Touchable } from "../../buttons/Touchable";
 import { AppText } from "../../texts/AppText";
 
 /**
- * A selectable day of a grid. `children` draw its `entries`, which the
- * accessible name lists in words.
+ * A selectable day of a grid. `children(dayEntries)` draws the day's entries,
+ * which the accessible name lists in words.
  */
 export function CalendarDay({
   date,
   entries,
-  isSelected,
-  isToday,
+  selectedDate,
+  nowMs,
   isMuted,
-  onSelect,
+  onSelectDate,
   children,
 }) {
   const { t } = useTranslation("diary");
   const colors = useColors();
-  const entryLabels = entries.map((entry) =>
+  const isSelected = date === selectedDate;
+  const isToday = date === toDateString(nowMs);
+  const dayEntries = getDayEntries(entries, date);
+  const entryLabels = dayEntries.map((entry) =>
     t(entry.slot ? "calendar.slotLabel" : "calendar.bookingLabel", {
       times: formatTimeSpan(entry),
     })
@@ -34,7 +42,7 @@ export function CalendarDay({
       role="radio"
       aria-checked={isSelected}
       aria-label={[formatWeekdayAndDate(date), ...entryLabels].join(", ")}
-      onPress={() => onSelect(date)}
+      onPress={() => onSelectDate(date)}
       style={styles.day}
     >
       <View
@@ -53,7 +61,7 @@ export function CalendarDay({
           {Number(date.slice(-2))}
         </AppText>
       </View>
-      {children}
+      {children(dayEntries)}
     </Touchable>
   );
 }

@@ -9,11 +9,9 @@ import {
 } from "#styles";
 import {
   formatTimeSpan,
-  getDayEntries,
   getEntryTone,
   getMonthWeeks,
   isSameMonth,
-  toDateString,
 } from "#utils";
 
 import { Badge } from "../../labels/Badge";
@@ -22,24 +20,20 @@ import { Row } from "../../layout/Row";
 import { CalendarDay } from "../CalendarDay";
 import { WeekdayLabels } from "../WeekdayLabels";
 
-/** The month of `selectedDate`. */
-export function MonthGrid({ entries, selectedDate, nowMs, onSelectDate }) {
+/** The month of `selectedDate`. Its props go to each CalendarDay. */
+export function MonthGrid(dayProps) {
+  const { selectedDate } = dayProps;
   const DayContent = useIsWideLayout() ? EntryBadges : DayTrack;
-  const today = toDateString(nowMs);
 
   function renderDay(date) {
-    const dayEntries = getDayEntries(entries, date);
     return (
       <CalendarDay
         key={date}
         date={date}
-        entries={dayEntries}
-        isSelected={date === selectedDate}
-        isToday={date === today}
         isMuted={!isSameMonth(date, selectedDate)}
-        onSelect={onSelectDate}
+        {...dayProps}
       >
-        <DayContent entries={dayEntries} />
+        {(entries) => <DayContent entries={entries} />}
       </CalendarDay>
     );
   }

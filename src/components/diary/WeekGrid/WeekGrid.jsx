@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, useColors, useIsWideLayout } from "#styles";
 import {
-  getDayEntries,
   getDayFraction,
   getWeekDates,
   HOURS_PER_DAY,
@@ -20,49 +19,40 @@ const AXIS_HOURS = ["00", "06", "12", "18"];
 const HOUR_HEIGHT = 9;
 const WIDE_HOUR_HEIGHT = 24;
 
-/** The week of `selectedDate`, with a 24-hour track for each day. */
-export function WeekGrid({ entries, selectedDate, nowMs, onSelectDate }) {
+/** The week of `selectedDate`. Its props go to each CalendarDay. */
+export function WeekGrid(dayProps) {
+  const { selectedDate, nowMs } = dayProps;
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
   const height =
     HOURS_PER_DAY * (isWideLayout ? WIDE_HOUR_HEIGHT : HOUR_HEIGHT);
   const today = toDateString(nowMs);
 
-  function renderDay(date) {
-    const dayEntries = getDayEntries(entries, date);
+  function renderTrack(date, dayEntries) {
     return (
-      <CalendarDay
-        key={date}
-        date={date}
-        entries={dayEntries}
-        isSelected={date === selectedDate}
-        isToday={date === today}
-        onSelect={onSelectDate}
+      <View
+        style={[styles.track, { height, backgroundColor: colors.background }]}
       >
-        <View
-          style={[styles.track, { height, backgroundColor: colors.background }]}
-        >
-          {dayEntries.map((entry) => (
-            <EntryBlock
-              key={entry.id}
-              entry={entry}
-              trackHeight={height}
-              hasLabel={isWideLayout}
-            />
-          ))}
-          {date === today && (
-            <View
-              style={[
-                styles.nowLine,
-                {
-                  top: height * getDayFraction(nowMs),
-                  backgroundColor: colors.text,
-                },
-              ]}
-            />
-          )}
-        </View>
-      </CalendarDay>
+        {dayEntries.map((entry) => (
+          <EntryBlock
+            key={entry.id}
+            entry={entry}
+            trackHeight={height}
+            hasLabel={isWideLayout}
+          />
+        ))}
+        {date === today && (
+          <View
+            style={[
+              styles.nowLine,
+              {
+                top: height * getDayFraction(nowMs),
+                backgroundColor: colors.text,
+              },
+            ]}
+          />
+        )}
+      </View>
     );
   }
 
@@ -84,7 +74,13 @@ export function WeekGrid({ entries, selectedDate, nowMs, onSelectDate }) {
       </View>
       <Column gap="xs" isFlexible>
         <WeekdayLabels />
-        <Row gap="none">{getWeekDates(selectedDate).map(renderDay)}</Row>
+        <Row gap="none">
+          {getWeekDates(selectedDate).map((date) => (
+            <CalendarDay key={date} date={date} {...dayProps}>
+              {(dayEntries) => renderTrack(date, dayEntries)}
+            </CalendarDay>
+          ))}
+        </Row>
       </Column>
     </Row>
   );

@@ -11,8 +11,7 @@ export function MessagesScreen({ route }) {
   const { userId, assessmentId } = route.params;
   const target = { userId, assessmentId };
   const query = useConversationQuery(target);
-  const conversation =
-    query.error?.code === "not_found" ? undefined : query.data;
+  const conversation = query.data;
 
   return (
     <Screen
