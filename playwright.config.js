@@ -34,6 +34,7 @@ module.exports = defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
+      args: ["--disable-gpu", "--lang=en-GB"],
       env: { ...process.env, LANGUAGE: "en_GB" },
     },
   },
