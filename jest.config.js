@@ -4,7 +4,9 @@ const TRANSFORMED_PACKAGES = [
   "@?react-native",
   "@react-navigation",
   "@shopify/flash-list",
+  "fast-check",
   "gifted-charts-core",
+  "pure-rand",
   "lucide-react-native",
   "standard-navigation",
 ];

@@ -33,22 +33,21 @@ export function createRecordStore() {
   function applyRequest({ method, path, body }, { status, schema }) {
     const record = recordByPath.get(path);
     const isList = isListSchema(schema);
+    const wrapRecord = (value) => (isList ? createList(schema, [value]) : value);
     switch (method) {
       case "get":
         return record ?? (isList ? createList(schema, listRecords(path)) : undefined);
       case "delete":
         recordByPath.delete(path);
         return undefined;
-      case "post": {
+      case "post":
         // An action, such as POST /claims/1/submit, changes nothing.
         if (status !== 201) {
           return isList ? undefined : recordByPath.get(getParentPath(path));
         }
-        const newRecord = addRecord(path, body);
-        return isList ? createList(schema, [newRecord]) : newRecord;
-      }
+        return wrapRecord(addRecord(path, body));
       default:
-        return setRecord(path, { ...record, ...body });
+        return wrapRecord(setRecord(path, { ...record, ...body }));
     }
   }
 
