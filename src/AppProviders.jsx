@@ -2,7 +2,6 @@ import { ThemeProvider } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import * as SystemUI from "expo-system-ui";
 import { useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,21 +14,26 @@ import {
 import { ToastHost } from "#components";
 import {
   ServicesContext,
+  useAppTheme,
+  useArePreferencesLoaded,
   UserDataProvider,
   useRefetchTriggers,
   useSession,
-  useThemeName,
 } from "#hooks";
 import { i18n } from "#locales";
-import { fontAssets, themes } from "#styles";
+import { fontAssets } from "#styles";
 
 SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen until the fonts and the stored session have loaded. */
+/** Keeps the splash screen until the fonts, preferences and session have loaded. */
 function SessionProvider({ children }) {
   const { isRestored, userId } = useSession();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+  const arePreferencesLoaded = useArePreferencesLoaded();
+  const isReady =
+    isRestored &&
+    arePreferencesLoaded &&
+    (areFontsLoaded || Boolean(fontError));
   useRefetchTriggers();
 
   useEffect(() => {
@@ -46,11 +50,7 @@ function SessionProvider({ children }) {
 
 /** Everything that a screen needs around it, apart from a navigator. */
 export function AppProviders({ services, children }) {
-  const theme = themes[useThemeName()];
-
-  useEffect(() => {
-    SystemUI.setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+  const theme = useAppTheme();
 
   return (
     <GestureHandlerRootView>

@@ -13,6 +13,7 @@ import { AppProviders } from "../../src/AppProviders";
 import { useCurrentUser, useSession } from "../../src/hooks";
 import { createServices, storedFiles } from "../../src/services";
 import { createFakeLocationService } from "../fakes/fakeLocationService";
+import { createFakePushService } from "../fakes/fakePushService";
 import { createTestServer, createTokens } from "./testServer";
 
 // Start-up is a chain of effects: session, cache, user, navigator, queries.
@@ -28,6 +29,8 @@ async function createTestServices(server, adapters) {
     transport: server.transport,
     socket: server.socket,
     location: createFakeLocationService(),
+    push: createFakePushService(),
+    crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
     storedFiles,
     ...adapters,
   });

@@ -1,7 +1,9 @@
 import { createHttpTransport } from "./api/client";
 import { updateLiveLocation } from "./api/diary";
+import { createCrashReporter } from "./crashReports";
 import { storedFiles } from "./files";
 import { createLocationService, registerLocationTask } from "./location";
+import { createSocketPushService } from "./push";
 import { createSocket } from "./realtime";
 
 /**
@@ -10,10 +12,13 @@ import { createSocket } from "./realtime";
  */
 export function createPlatformAdapters(origin) {
   registerLocationTask(updateLiveLocation);
+  const socket = createSocket(origin);
   return {
-    transport: createHttpTransport(origin),
-    socket: createSocket(origin),
+    crashReporter: createCrashReporter(),
     location: createLocationService(),
+    push: createSocketPushService(socket),
+    socket,
     storedFiles,
+    transport: createHttpTransport(origin),
   };
 }

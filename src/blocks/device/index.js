@@ -1,1 +1,2 @@
-export {};
+export { AlertPermissionNotice } from "./AlertPermissionNotice";
+export { AppLockSetting } from "./AppLockSetting";

@@ -1,1 +1,3 @@
-export {};
+export * from "./useAppLock";
+export * from "./useCrashReporter";
+export * from "./usePush";

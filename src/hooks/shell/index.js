@@ -1,3 +1,4 @@
+export * from "./useArePreferencesLoaded";
 export * from "./useLinks";
 export * from "./useOldestDataTime";
 export * from "./useOutbox";

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { getCurrentUser } from "#services";
+import { getCurrentUser, localNotifications } from "#services";
 
 import { useUserData } from "./UserDataProvider";
 import { useServices } from "./useServices";
@@ -35,6 +35,7 @@ export function useSignOut() {
     try {
       await outbox.discardAllItems();
       await storage.destroy();
+      await localNotifications.dismissAll();
     } finally {
       await endSession("signedOut");
     }

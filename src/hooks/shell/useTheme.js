@@ -1,7 +1,10 @@
+import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
 import { usePreferencesStore } from "#stores";
+import { themes } from "#styles";
 
+import { applySystemAppearance } from "./applySystemAppearance";
 import { useIsHighContrastPreferred } from "./useIsHighContrastPreferred";
 
 const setThemePreference = (themePreference) =>
@@ -14,7 +17,7 @@ export function useThemePreference() {
 }
 
 /** Returns the key in `themes` that the preference and the system select. */
-export function useThemeName() {
+function useThemeName() {
   const [themePreference] = useThemePreference();
   const colorScheme = useColorScheme();
   const isHighContrastPreferred = useIsHighContrastPreferred();
@@ -22,4 +25,17 @@ export function useThemeName() {
   if (themePreference !== "system") return themePreference;
   if (isHighContrastPreferred) return "highContrast";
   return colorScheme === "dark" ? "dark" : "light";
+}
+
+/** Returns the selected theme, and applies it outside the React tree too. */
+export function useAppTheme() {
+  const [themePreference] = useThemePreference();
+  const theme = themes[useThemeName()];
+
+  useEffect(
+    () => applySystemAppearance(theme, themePreference === "system"),
+    [theme, themePreference]
+  );
+
+  return theme;
 }

@@ -1,5 +1,5 @@
 import { useLinkProps } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Avatar, Badge, Column, Icon, Touchable } from "#components";
 import { useCurrentUser } from "#hooks";
@@ -50,18 +50,14 @@ export function TabLink({ route, isSelected }) {
 export function AccountLink({ route, isSelected }) {
   const user = useCurrentUser();
   const { label } = useTabItem(route);
-  const userName = formatUserName(user);
   return (
-    <SidebarLink
-      route={route}
-      isSelected={isSelected}
-      aria-label={`${label}, ${userName}`}
-      style={styles.account}
-    >
-      <Avatar name={user.name} tone="accent" size={40} />
+    <SidebarLink route={route} isSelected={isSelected} style={styles.account}>
+      <View role="img" aria-label={label}>
+        <Avatar name={user.name} tone="accent" size={40} />
+      </View>
       <Column gap="none" isFlexible>
         <AppText variant="label" numberOfLines={1}>
-          {userName}
+          {formatUserName(user)}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {user.organisations[0]?.name}

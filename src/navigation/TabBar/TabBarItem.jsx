@@ -23,9 +23,6 @@ export function TabBarItem({ route, isSelected, onPress }) {
     >
       <View style={[styles.indicator, { backgroundColor }]}>
         <Icon icon={icon} color={color} size={22} />
-        <View aria-hidden style={styles.count}>
-          <CountBadge count={count} />
-        </View>
       </View>
       <AppText
         variant="badge"
@@ -36,6 +33,9 @@ export function TabBarItem({ route, isSelected, onPress }) {
       >
         {label}
       </AppText>
+      <View aria-hidden style={styles.count}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: 15,
   },
-  count: { position: "absolute", top: -5, left: 32 },
+  count: { position: "absolute", top: 3, left: "50%", marginLeft: spacing.xs },
 });

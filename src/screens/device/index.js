@@ -1,1 +1,3 @@
-export {};
+export { AboutScreen } from "./AboutScreen";
+export { LockScreen } from "./LockScreen";
+export { RecoveryScreen } from "./RecoveryScreen";

@@ -2,6 +2,7 @@ import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { useTranslation } from "react-i18next";
 
+import { AlertPermissionNotice } from "#blocks";
 import {
   EmptyState,
   IconButton,
@@ -41,6 +42,7 @@ export function NotificationsScreen() {
           <IconButton
             icon={CheckCheck}
             label={t("markAllRead")}
+            isLoading={markAllRead.isPending}
             onPress={handleMarkAllRead}
           />
         )
@@ -49,6 +51,7 @@ export function NotificationsScreen() {
     >
       <PagedList
         query={query}
+        header={<AlertPermissionNotice />}
         renderItem={(notification) => (
           <NotificationCard
             notification={notification}

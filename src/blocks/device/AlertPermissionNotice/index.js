@@ -1,0 +1,1 @@
+export { AlertPermissionNotice } from "./AlertPermissionNotice";

@@ -1,0 +1,1 @@
+export { AppLockSetting } from "./AppLockSetting";

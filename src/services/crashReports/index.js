@@ -1,0 +1,1 @@
+export { createCrashReporter } from "./crashReporter";

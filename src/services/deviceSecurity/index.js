@@ -1,0 +1,1 @@
+export { deviceSecurity } from "./deviceSecurity";

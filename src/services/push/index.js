@@ -1,0 +1,2 @@
+export { localNotifications } from "./localNotifications";
+export { createSocketPushService } from "./socketPushService";
