@@ -17,6 +17,7 @@ import { CriteriaChips } from "./CriteriaChips";
 export function SearchControls({ assessmentId }) {
   const { t } = useTranslation("search");
   const navigation = useNavigation();
+  const isWideLayout = useIsWideLayout();
   const { criteria, postcodeText, assessmentQuery, updateCriteria } =
     useSearchCriteria(assessmentId);
   const [submittedText, setSubmittedText] = useState(null);
