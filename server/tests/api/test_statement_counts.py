@@ -17,6 +17,7 @@ from tests.factories.notifications import create_notification
 from tests.factories.rows import save_row
 from tests.factories.search import create_available_doctor
 from tests.factories.slots import create_slot
+from tests.factories.users import create_organisation
 from tests.fakes import START_TIME
 
 ROW_COUNT = 100
@@ -44,6 +45,7 @@ async def add_account_rows(api, index):
         expires_at=START_TIME + timedelta(days=1),
     )
     await save_row(session, invitation)
+    await create_organisation(session)
 
 
 async def add_assessment_rows(api, index):

@@ -1,0 +1,37 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { createTestServer, renderScreen } from "#testing";
+
+import { PrivacyScreen } from "./PrivacyScreen";
+
+async function submitClosure(server, password) {
+  await renderScreen(PrivacyScreen, { server });
+  await userEvent.press(
+    await screen.findByRole("button", { name: "Close my account" })
+  );
+  await userEvent.paste(
+    screen.getByLabelText("Confirm with your password"),
+    password
+  );
+  await userEvent.press(
+    screen.getByRole("button", { name: "Close account for good" })
+  );
+}
+
+test("closure needs the password", async () => {
+  const server = createTestServer({ user: { role: "doctor" } });
+
+  await submitClosure(server, "");
+
+  expect(await screen.findByText("Enter your password")).toBeOnTheScreen();
+  expect(server.getCalls("closeAccount")).toEqual([]);
+});
+
+test("tells the last admin to invite another first", async () => {
+  const server = createTestServer({ user: { role: "admin" } });
+  server.setError("closeAccount", { status: 409, code: "last_admin" });
+
+  await submitClosure(server, "violet rings at midnight");
+
+  expect(await screen.findByText(/Invite another first/)).toBeOnTheScreen();
+});
