@@ -1,10 +1,12 @@
-"""Seeds members in every status, and the records of their verification."""
+"""Seeds members in every status, their verifications, and past searches."""
 
 from datetime import timedelta
+from random import Random
 
 from dev.seed.directory import Region
 from dev.seed.users import create_user
 from tercet.audit.models import AuditEntry
+from tercet.core.london_time import LONDON
 from tercet.core.transaction import Transaction
 from tercet.users.models import (
     Membership,
@@ -15,6 +17,9 @@ from tercet.users.models import (
     Verification,
     VerificationCheck,
 )
+
+SEARCH_COUNT = 500
+SEARCH_PERIOD = timedelta(days=90)
 
 CHECKS_BY_ROLE = {
     Role.DOCTOR: [
@@ -44,6 +49,28 @@ def add_verification(transaction: Transaction, admin: User, user: User) -> None:
         at=verified_at,
     )
     transaction.session.add_all([verification, entry])
+
+
+def add_searches(transaction: Transaction, region: Region) -> None:
+    """Add searches that find nobody more often at night and at weekends."""
+    random = Random(region.service.name)
+    for _ in range(SEARCH_COUNT):
+        instant = transaction.now - SEARCH_PERIOD * random.random()
+        local_time = instant.astimezone(LONDON)
+        is_night, is_weekend = local_time.hour < 7, local_time.isoweekday() > 5
+        is_empty = random.random() < 0.06 + 0.4 * is_night + 0.2 * is_weekend
+        amhp = random.choice(region.amhps)
+        transaction.session.add(
+            AuditEntry(
+                actor_id=amhp.id,
+                action="search.performed",
+                entity="search",
+                entity_id=amhp.id,
+                org_id=region.service.id,
+                details={"resultCount": 0 if is_empty else random.randint(1, 9)},
+                at=instant,
+            )
+        )
 
 
 async def seed_unverified_members(transaction: Transaction, region: Region) -> None:
@@ -76,6 +103,7 @@ async def seed_administration(transaction: Transaction, regions: list[Region]) -
     for region in regions:
         for user in region.doctors + region.amhps:
             add_verification(transaction, region.admin, user)
+        add_searches(transaction, region)
         for doctor in region.doctors[-3:]:
             session.add(Membership(user_id=doctor.id, org_id=region.payer.id))
     await seed_unverified_members(transaction, regions[0])

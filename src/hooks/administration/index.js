@@ -1,3 +1,4 @@
 export * from "./useAuditEntries";
 export * from "./useMembers";
 export * from "./useReports";
+export * from "./useRowSelection";

@@ -1,8 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText, DataTable, MemberBadges, SplitView } from "#components";
-import { formatAge, formatUserName, getPageItems } from "#utils";
+import { useRowSelection } from "#hooks";
+import { formatAge, formatUserName } from "#utils";
 
 import { MemberPane } from "./MemberPane";
 
@@ -26,10 +26,7 @@ function renderNameCell(member) {
 /** Members beside the selected one's detail. After a review, the next one opens. */
 export function MemberTable({ query, isPendingList, toolbar, empty }) {
   const { t } = useTranslation("administration");
-  const [pressedId, setPressedId] = useState(null);
-  const members = getPageItems(query.data);
-  const selectedId = (members.find(({ id }) => id === pressedId) ?? members[0])
-    ?.id;
+  const selection = useRowSelection(query);
   const columns = [
     { key: "name", flex: 3, renderCell: renderNameCell },
     { key: "role", width: 56, renderCell: ({ role }) => t(`roles.${role}`) },
@@ -61,11 +58,10 @@ export function MemberTable({ query, isPendingList, toolbar, empty }) {
           query={query}
           toolbar={toolbar}
           empty={empty}
-          selectedId={selectedId}
-          onRowPress={(member) => setPressedId(member.id)}
+          {...selection}
         />
       }
-      detail={<MemberPane userId={selectedId} />}
+      detail={<MemberPane userId={selection.selectedId} />}
     />
   );
 }

@@ -6,40 +6,15 @@ import {
   AppText,
   AssessmentStatusBadge,
   Card,
-  DataTable,
   EmptyState,
   PagedList,
   Row,
 } from "#components";
 import { useAssessmentsQuery } from "#hooks";
 import { useIsWideLayout } from "#styles";
-import { formatDayAndTime, joinDetails } from "#utils";
+import { formatTimeAndPlace } from "#utils";
 
-const COLUMNS = [
-  {
-    key: "reference",
-    renderCell: ({ reference }) => (
-      <AppText variant="label">{reference}</AppText>
-    ),
-  },
-  {
-    key: "scheduledAt",
-    flex: 1.5,
-    renderCell: ({ scheduledAt }) => formatDayAndTime(scheduledAt),
-  },
-  { key: "postcode", renderCell: ({ postcode }) => postcode },
-  {
-    key: "serviceUser",
-    flex: 1.5,
-    renderCell: (item) => joinDetails(item.serviceUserInitials, item.localRef),
-  },
-  { key: "amhp", flex: 1.5, renderCell: ({ amhpName }) => amhpName },
-  {
-    key: "status",
-    flex: 1.5,
-    renderCell: (item) => <AssessmentStatusBadge assessment={item} />,
-  },
-];
+import { AssessmentTable } from "./AssessmentTable";
 
 /** The assessments with `status`, or those of any status that match `search`. */
 export function OrganisationAssessmentList({ status, search, toolbar }) {
@@ -59,19 +34,7 @@ export function OrganisationAssessmentList({ status, search, toolbar }) {
   );
 
   if (isWideLayout) {
-    return (
-      <DataTable
-        label={t("title")}
-        columns={COLUMNS.map((column) => ({
-          ...column,
-          title: t(`columns.${column.key}`),
-        }))}
-        query={query}
-        toolbar={toolbar}
-        empty={empty}
-        onRowPress={openAssessment}
-      />
-    );
+    return <AssessmentTable query={query} toolbar={toolbar} empty={empty} />;
   }
   return (
     <PagedList
@@ -84,9 +47,7 @@ export function OrganisationAssessmentList({ status, search, toolbar }) {
             <AppText variant="subheading">{item.reference}</AppText>
             <AssessmentStatusBadge assessment={item} />
           </Row>
-          <AppText variant="secondary">
-            {joinDetails(formatDayAndTime(item.scheduledAt), item.postcode)}
-          </AppText>
+          <AppText variant="secondary">{formatTimeAndPlace(item)}</AppText>
           <AppText variant="secondary" color="textMuted">
             {item.amhpName}
           </AppText>

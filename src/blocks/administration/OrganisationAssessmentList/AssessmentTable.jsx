@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  AppText,
+  AssessmentPaneFrame,
+  AssessmentStatusBadge,
+  DataTable,
+  SplitView,
+} from "#components";
+import { useRowSelection } from "#hooks";
+import { formatTimeAndPlace } from "#utils";
+
+import { AssessmentDetail } from "../../assessments";
+
+const PANE_WIDTH = 360;
+const COLUMNS = [
+  {
+    key: "reference",
+    renderCell: ({ reference }) => (
+      <AppText variant="label">{reference}</AppText>
+    ),
+  },
+  {
+    key: "timeAndPlace",
+    flex: 2.2,
+    renderCell: (item) => formatTimeAndPlace(item),
+  },
+  { key: "amhp", flex: 1.5, renderCell: ({ amhpName }) => amhpName },
+  {
+    key: "status",
+    flex: 1.5,
+    renderCell: (item) => <AssessmentStatusBadge assessment={item} />,
+  },
+];
+
+/** Assessments beside the selected one's detail. */
+export function AssessmentTable(tableProps) {
+  const { t } = useTranslation("administration", { keyPrefix: "assessments" });
+  const selection = useRowSelection(tableProps.query);
+  const { selectedId } = selection;
+  return (
+    <SplitView
+      detailWidth={PANE_WIDTH}
+      list={
+        <DataTable
+          label={t("title")}
+          columns={COLUMNS.map((column) => ({
+            ...column,
+            title: t(`columns.${column.key}`),
+          }))}
+          {...selection}
+          {...tableProps}
+        />
+      }
+      detail={
+        selectedId && (
+          <AssessmentDetail
+            key={selectedId}
+            assessmentId={selectedId}
+            frame={AssessmentPaneFrame}
+          />
+        )
+      }
+    />
+  );
+}
