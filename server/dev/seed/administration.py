@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from random import Random
+from uuid import uuid4
 
 from dev.seed.directory import Region
 from dev.seed.users import create_user
@@ -65,7 +66,7 @@ def add_searches(transaction: Transaction, region: Region) -> None:
                 actor_id=amhp.id,
                 action="search.performed",
                 entity="search",
-                entity_id=amhp.id,
+                entity_id=uuid4(),
                 org_id=region.service.id,
                 details={"resultCount": 0 if is_empty else random.randint(1, 9)},
                 at=instant,

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import ColumnElement, Row, Select, func, or_, select, union_all
+from sqlalchemy import ColumnElement, Row, Select, any_, func, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from tercet.assessments.models import Assessment
@@ -71,7 +71,9 @@ def build_search_match(search: str) -> ColumnElement[bool]:
         ),
     ).cte("matches")
     columns = (AuditEntry.actor_id, AuditEntry.entity_id, AuditEntry.assessment_id)
-    return or_(*(column.in_(select(matches)) for column in columns))
+    # Unlike IN with a subquery, ANY with an array can use each column's index.
+    matching_ids = func.array(select(matches).scalar_subquery())
+    return or_(*(column == any_(matching_ids) for column in columns))
 
 
 def select_entries(

@@ -29,7 +29,7 @@ const BOUNDS_BY_PRESET = {
 
 /** @returns {DateRange} */
 export function getPresetDateRange(preset, today = toDateString()) {
-  const [from, to] = BOUNDS_BY_PRESET[preset](dayjs.utc(today)).map((day) =>
+  const [from, to] = BOUNDS_BY_PRESET[preset](dayjs(today)).map((day) =>
     day.format("YYYY-MM-DD")
   );
   return { preset, from, to };
@@ -37,9 +37,9 @@ export function getPresetDateRange(preset, today = toDateString()) {
 
 export const dateRangeSchema = Joi.object({
   from: fieldSchemas.date,
-  to: fieldSchemas.date.custom((to, helpers) =>
-    to < helpers.state.ancestors[0].from
-      ? helpers.message("administration:errors.date_range_reversed")
-      : to
-  ),
+  to: fieldSchemas.date
+    .custom((to, helpers) =>
+      to < helpers.state.ancestors[0].from ? helpers.error("date.min") : to
+    )
+    .messages({ "date.min": "administration:errors.date_range_reversed" }),
 });

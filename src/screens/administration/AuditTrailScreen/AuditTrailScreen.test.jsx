@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createId, createTestServer, renderScreen } from "#testing";
+import {
+  createId,
+  createTestServer,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { HistoryScreen } from "../HistoryScreen";
 import { MyActivityScreen } from "../MyActivityScreen";
@@ -28,9 +33,6 @@ function expectLatestQuery(server, query) {
     expect(server.getCalls("listAuditEntries").at(-1)).toMatchObject({ query })
   );
 }
-
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 
 test("words an entry with its London time, actor and subject", async () => {
   await renderEntries(AuditTrailScreen, [SUSPENSION]);

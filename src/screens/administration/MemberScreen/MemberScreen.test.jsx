@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen } from "#testing";
+import {
+  createTestServer,
+  fillFields,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { MemberScreen } from "./MemberScreen";
 
@@ -27,9 +32,6 @@ async function renderMember(fields) {
   await screen.findByText("Dr Leila Haddad");
   return { server, member };
 }
-
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 
 function expectRequestBody(server, operationId, body) {
   return waitFor(() =>
@@ -90,7 +92,7 @@ test.each([
   const { server } = await renderMember(fields);
 
   await pressButton(action);
-  await userEvent.paste(screen.getByLabelText("Reason"), "Not approved");
+  await fillFields({ Reason: "Not approved" });
   await pressButton(`${action} account`);
 
   await expectRequestBody(server, operationId, { reason: "Not approved" });

@@ -1,6 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen, setWindowWidth } from "#testing";
+import {
+  createTestServer,
+  fillFields,
+  pressButton,
+  renderScreen,
+  setWindowWidth,
+} from "#testing";
 
 import { MembersScreen } from "./MembersScreen";
 
@@ -12,10 +18,6 @@ const PENDING_DOCTOR = {
 };
 
 const createAdminServer = () => createTestServer({ user: { role: "admin" } });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 test("says that nobody is waiting", async () => {
   await renderScreen(MembersScreen, { server: createAdminServer() });
@@ -52,10 +54,7 @@ test("invites an admin, then lists the invitation", async () => {
 
   await pressButton("Add person");
   await userEvent.press(screen.getByRole("tab", { name: "Admin" }));
-  await userEvent.paste(
-    screen.getByLabelText("Their email address"),
-    " Sam@Example.org"
-  );
+  await fillFields({ "Their email address": " Sam@Example.org" });
   await pressButton("Send invitation");
 
   expect(await screen.findByText("sam@example.org")).toBeOnTheScreen();
@@ -72,10 +71,7 @@ test("keeps the address when no verified user has it", async () => {
   await renderScreen(MembersScreen, { server });
 
   await pressButton("Add person");
-  await userEvent.paste(
-    screen.getByLabelText("Their email address"),
-    "sam@example.org"
-  );
+  await fillFields({ "Their email address": "sam@example.org" });
   await pressButton("Add to organisation");
 
   expect(

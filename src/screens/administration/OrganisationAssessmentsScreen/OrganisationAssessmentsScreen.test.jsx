@@ -1,6 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen } from "#testing";
+import {
+  createTestServer,
+  fillFields,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { OrganisationAssessmentsScreen } from "./OrganisationAssessmentsScreen";
 
@@ -11,7 +16,7 @@ test("opens an assessment", async () => {
     server,
   });
 
-  await userEvent.press(await screen.findByRole("button", { name: /A-7K2M/ }));
+  await pressButton(/A-7K2M/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: "Assessment",
@@ -24,7 +29,7 @@ test("searches assessments of every status", async () => {
   await renderScreen(OrganisationAssessmentsScreen, { server });
   await screen.findByText("No open assessments");
 
-  await userEvent.paste(screen.getByLabelText("Reference or AMHP"), "morgan ");
+  await fillFields({ "Reference or AMHP": "morgan " });
 
   await screen.findByText("No assessments match");
   expect(server.getCalls("listAssessments").at(-1).query).toMatchObject({

@@ -1,21 +1,19 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen } from "#testing";
+import {
+  createTestServer,
+  fillFields,
+  pressButton,
+  renderScreen,
+} from "#testing";
 
 import { PrivacyScreen } from "./PrivacyScreen";
 
 async function submitClosure(server, password) {
   await renderScreen(PrivacyScreen, { server });
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Close my account" })
-  );
-  await userEvent.paste(
-    screen.getByLabelText("Confirm with your password"),
-    password
-  );
-  await userEvent.press(
-    screen.getByRole("button", { name: "Close account for good" })
-  );
+  await pressButton("Close my account");
+  await fillFields({ "Confirm with your password": password });
+  await pressButton("Close account for good");
 }
 
 test("closure needs the password", async () => {

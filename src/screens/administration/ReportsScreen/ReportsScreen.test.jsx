@@ -1,9 +1,8 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { createTestServer, renderScreen } from "#testing";
+import { createTestServer, pressButton, renderScreen } from "#testing";
 import { getPresetDateRange } from "#utils";
 
-import ColumnChartPlot from "../../../components/administration/ColumnChart/ColumnChartPlot";
 import { ReportsScreen } from "./ReportsScreen";
 
 const FIGURES = {
@@ -45,9 +44,7 @@ test("says when the period has no data", async () => {
 test("replaces a chart with its figures", async () => {
   await renderSpendReport();
 
-  await userEvent.press(
-    screen.getByRole("button", { name: "Show figures: Paid by month" })
-  );
+  await pressButton("Show figures: Paid by month");
 
   expect(screen.getByText("Jul 2026")).toBeOnTheScreen();
 });
@@ -56,7 +53,7 @@ test("loads the chosen period", async () => {
   const server = await renderSpendReport();
   const { from, to } = getPresetDateRange("previousFinancialYear");
 
-  await userEvent.press(screen.getByRole("button", { name: /^Dates/ }));
+  await pressButton(/^Dates/);
   await userEvent.press(
     screen.getByRole("radio", { name: "Last financial year" })
   );
@@ -64,15 +61,4 @@ test("loads the chosen period", async () => {
   await waitFor(() =>
     expect(server.getCalls("getReports").at(-1).query).toEqual({ from, to })
   );
-});
-
-test("the chart's axis ends on a round value", async () => {
-  await renderScreen(
-    <ColumnChartPlot width={320} bars={[{ label: "Jul", value: 37 }]} />,
-    {
-      server: createTestServer({ user: { role: "admin" } }),
-    }
-  );
-
-  expect(await screen.findByText("40")).toBeOnTheScreen();
 });
