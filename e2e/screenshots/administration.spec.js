@@ -94,6 +94,8 @@ test("audit trail", async ({ openApp }) => {
 test("reports", async ({ openApp }) => {
   const page = await openApp(await getSeededUser("Admin"), "/reports");
   await captureWhenShown(page, "120+", "reports");
+  await page.getByText("18:00").scrollIntoViewIfNeeded();
+  await captureScreen(page, "administration/reports-searches");
   await page.getByText("Median days from submission").scrollIntoViewIfNeeded();
   await captureScreen(page, "administration/reports-spend");
   await getButton(page, "Show figures: Paid by month").click();

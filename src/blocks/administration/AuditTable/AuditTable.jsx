@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText, AuditCategoryIcon, DataTable, Row } from "#components";
+import { useTableColumns } from "#hooks";
 import { describeAuditEntry, formatDayAndTime } from "#utils";
 
 function renderActionCell(entry) {
@@ -25,16 +26,8 @@ const COLUMNS = [
 
 export function AuditTable(tableProps) {
   const { t } = useTranslation("administration", { keyPrefix: "auditTrail" });
-  return (
-    <DataTable
-      label={t("title")}
-      columns={COLUMNS.map((column) => ({
-        ...column,
-        title: t(`columns.${column.key}`),
-      }))}
-      {...tableProps}
-    />
-  );
+  const columns = useTableColumns("auditTrail", COLUMNS);
+  return <DataTable label={t("title")} columns={columns} {...tableProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AuditTimelineItem, EmptyState, PagedList } from "#components";
 import { getPageItems, toDateString } from "#utils";
 
-export function AuditTimeline({ query, isActorShown = true, toolbar, empty }) {
+export function AuditTimeline({ query, toolbar, empty, ...itemProps }) {
   const { t } = useTranslation("administration", { keyPrefix: "auditTrail" });
   const entries = getPageItems(query.data);
   const getDate = (index) => entries[index] && toDateString(entries[index].at);
@@ -26,7 +26,7 @@ export function AuditTimeline({ query, isActorShown = true, toolbar, empty }) {
       renderItem={(entry, index) => (
         <AuditTimelineItem
           entry={entry}
-          isActorShown={isActorShown}
+          {...itemProps}
           isFirstOfDay={getDate(index - 1) !== getDate(index)}
           isLastOfDay={getDate(index + 1) !== getDate(index)}
         />

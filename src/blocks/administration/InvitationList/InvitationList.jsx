@@ -10,7 +10,7 @@ import {
   EmptyState,
   PagedList,
 } from "#components";
-import { useInvitationsQuery } from "#hooks";
+import { useInvitationsQuery, useTableColumns } from "#hooks";
 import { useIsWideLayout } from "#styles";
 import { formatDayAndTime } from "#utils";
 
@@ -35,6 +35,7 @@ const COLUMNS = [
 export function InvitationList({ toolbar, onInvite }) {
   const { t } = useTranslation("administration", { keyPrefix: "invitations" });
   const isWideLayout = useIsWideLayout();
+  const columns = useTableColumns("invitations", COLUMNS);
   const query = useInvitationsQuery();
   const empty = (
     <EmptyState
@@ -50,10 +51,7 @@ export function InvitationList({ toolbar, onInvite }) {
     return (
       <DataTable
         label={t("title")}
-        columns={COLUMNS.map((column) => ({
-          ...column,
-          title: t(`columns.${column.key}`),
-        }))}
+        columns={columns}
         query={query}
         toolbar={toolbar}
         empty={empty}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { AppText, DataTable, MemberBadges, SplitView } from "#components";
-import { useRowSelection } from "#hooks";
+import { useRowSelection, useTableColumns } from "#hooks";
 import { formatAge, formatUserName } from "#utils";
 
 import { MemberPane } from "./MemberPane";
@@ -27,9 +27,14 @@ function renderNameCell(member) {
 export function MemberTable({ query, isPendingList, toolbar, empty }) {
   const { t } = useTranslation("administration");
   const selection = useRowSelection(query);
-  const columns = [
+  const columns = useTableColumns("members", [
     { key: "name", flex: 3, renderCell: renderNameCell },
-    { key: "role", width: 56, renderCell: ({ role }) => t(`roles.${role}`) },
+    {
+      key: "role",
+      isSecondary: true,
+      width: 56,
+      renderCell: ({ role }) => t(`roles.${role}`),
+    },
     {
       key: "status",
       flex: 3,
@@ -38,15 +43,17 @@ export function MemberTable({ query, isPendingList, toolbar, empty }) {
     isPendingList
       ? {
           key: "requested",
+          isSecondary: true,
           flex: 1.2,
           renderCell: (member) => formatAge(member.reviewRequestedAt),
         }
       : {
           key: "gmcNumber",
+          isSecondary: true,
           flex: 1.2,
           renderCell: (member) => member.gmcNumber,
         },
-  ].map((column) => ({ ...column, title: t(`members.columns.${column.key}`) }));
+  ]);
 
   return (
     <SplitView

@@ -13,9 +13,9 @@ export function MemberTotals() {
     <Row gap="lg" align="stretch">
       <StatCard label={t("pending")} value={totals.pendingCount} />
       <StatCard
-        label={t("active")}
-        value={totals.activeCount}
-        detail={t("secondFactor", { count: totals.secondFactorCount })}
+        label={t("secondFactor")}
+        value={totals.secondFactorCount}
+        detail={t("secondFactorDetail", { count: totals.activeCount })}
       />
       <StatCard
         label={t("expiring")}

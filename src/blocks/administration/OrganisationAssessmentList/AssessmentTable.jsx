@@ -7,7 +7,7 @@ import {
   DataTable,
   SplitView,
 } from "#components";
-import { useRowSelection } from "#hooks";
+import { useRowSelection, useTableColumns } from "#hooks";
 import { formatTimeAndPlace } from "#utils";
 
 import { AssessmentDetail } from "../../assessments";
@@ -22,10 +22,16 @@ const COLUMNS = [
   },
   {
     key: "timeAndPlace",
+    isSecondary: true,
     flex: 2.2,
     renderCell: (item) => formatTimeAndPlace(item),
   },
-  { key: "amhp", flex: 1.5, renderCell: ({ amhpName }) => amhpName },
+  {
+    key: "amhp",
+    isSecondary: true,
+    flex: 1.5,
+    renderCell: ({ amhpName }) => amhpName,
+  },
   {
     key: "status",
     flex: 1.5,
@@ -36,6 +42,7 @@ const COLUMNS = [
 /** Assessments beside the selected one's detail. */
 export function AssessmentTable(tableProps) {
   const { t } = useTranslation("administration", { keyPrefix: "assessments" });
+  const columns = useTableColumns("assessments", COLUMNS);
   const selection = useRowSelection(tableProps.query);
   const { selectedId } = selection;
   return (
@@ -44,10 +51,7 @@ export function AssessmentTable(tableProps) {
       list={
         <DataTable
           label={t("title")}
-          columns={COLUMNS.map((column) => ({
-            ...column,
-            title: t(`columns.${column.key}`),
-          }))}
+          columns={columns}
           {...selection}
           {...tableProps}
         />

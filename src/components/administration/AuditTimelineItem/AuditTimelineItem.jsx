@@ -12,7 +12,8 @@ import { AuditCategoryIcon } from "../AuditCategoryIcon";
 /** An audit entry, joined by a line to the next one of the same day. */
 export function AuditTimelineItem({
   entry,
-  isActorShown,
+  isActorShown = true,
+  isSubjectShown = true,
   isFirstOfDay,
   isLastOfDay,
 }) {
@@ -31,7 +32,11 @@ export function AuditTimelineItem({
         <Column gap="none" isFlexible style={styles.text}>
           <AppText weight="medium">{action}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {joinDetails(formatTime(entry.at), isActorShown && actor, subject)}
+            {joinDetails(
+              formatTime(entry.at),
+              isActorShown && actor,
+              isSubjectShown && subject
+            )}
           </AppText>
         </Column>
       </Row>

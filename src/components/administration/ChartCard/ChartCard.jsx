@@ -53,7 +53,10 @@ export function ChartCard({ title, columnTitles, rows, children }) {
           ))}
         </Column>
       ) : (
-        <View aria-hidden>{children}</View>
+        // On the website, `inert` keeps the library's bars out of the tab order.
+        <View aria-hidden inert>
+          {children}
+        </View>
       )}
     </Card>
   );

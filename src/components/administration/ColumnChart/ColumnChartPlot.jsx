@@ -8,6 +8,8 @@ import { AppText } from "../../texts/AppText";
 
 const PLOT_HEIGHT = 168;
 const Y_AXIS_WIDTH = 44;
+// The library adds this between the axis labels and the first column.
+const PLOT_INSET = 10;
 const X_LABEL_WIDTH = 48;
 const MAX_STEP_COUNT = 4;
 const MAX_BAR_WIDTH = 44;
@@ -25,7 +27,7 @@ export default function ColumnChartPlot({
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const step = calculateAxisStep(maxValue, MAX_STEP_COUNT);
   const stepCount = Math.ceil(maxValue / step);
-  const plotWidth = width - Y_AXIS_WIDTH;
+  const plotWidth = width - Y_AXIS_WIDTH - PLOT_INSET;
   const columnWidth = plotWidth / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
   const gap = columnWidth - barWidth;

@@ -15,7 +15,7 @@ export function HistoryScreen({ route }) {
       subtitle={t("subtitle", { context: entity })}
       isScrollable={false}
     >
-      <AuditTimeline query={query} />
+      <AuditTimeline query={query} isSubjectShown={false} />
     </Screen>
   );
 }

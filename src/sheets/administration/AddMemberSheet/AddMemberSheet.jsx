@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import {
   AppText,
   Button,
+  EmailField,
   ErrorBanner,
   SegmentedControl,
   Sheet,
   showToast,
-  TextField,
 } from "#components";
 import {
   useAddMemberMutation,
@@ -75,14 +75,10 @@ export function AddMemberSheet({ initialGroup, onAdded, onClose }) {
       <AppText variant="secondary" color="textMuted">
         {t(`${group}.description`)}
       </AppText>
-      <TextField
+      <EmailField
         control={form.control}
-        name="email"
         label={t("email")}
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />

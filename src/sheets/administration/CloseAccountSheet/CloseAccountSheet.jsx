@@ -66,7 +66,6 @@ export function CloseAccountSheet({ onClose }) {
         control={form.control}
         name="password"
         label={t("password")}
-        autoComplete="current-password"
       />
     </Sheet>
   );
