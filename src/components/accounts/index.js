@@ -1,6 +1,5 @@
 export * from "./accountFields";
 export { AccountFormActions } from "./AccountFormActions";
-export { InvalidLinkCard } from "./InvalidLinkCard";
 export { OutcomeCard } from "./OutcomeCard";
 export { QrCode } from "./QrCode";
 export { RecoveryCodesCard } from "./RecoveryCodesCard";

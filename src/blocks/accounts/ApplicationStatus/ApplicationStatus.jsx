@@ -1,19 +1,9 @@
-import Building from "lucide-react-native/icons/building";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import {
-  AppText,
-  Avatar,
-  Badge,
-  Banner,
-  Card,
-  Column,
-  IconText,
-  Row,
-} from "#components";
-import { formatUserName } from "#utils";
+import { AppText, Avatar, Badge, Banner, Card, Column, Row } from "#components";
+import { formatUserName, joinDetails } from "#utils";
 
 const BADGE_PROPS_BY_STATUS = {
   pending: { icon: Hourglass, tone: "warning" },
@@ -31,17 +21,14 @@ export function ApplicationStatus({ user, children }) {
         <Column gap="none" isFlexible>
           <AppText variant="subheading">{formatUserName(user)}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {t(`roles.${user.role}`)}
+            {joinDetails(t(`roles.${user.role}`), user.organisations[0]?.name)}
           </AppText>
         </Column>
-        <Badge
-          label={t(`waiting.${user.status}.badge`)}
-          {...BADGE_PROPS_BY_STATUS[user.status]}
-        />
       </Row>
-      <IconText icon={Building} iconColor="textMuted">
-        {user.organisations[0]?.name}
-      </IconText>
+      <Badge
+        label={t(`waiting.${user.status}.badge`)}
+        {...BADGE_PROPS_BY_STATUS[user.status]}
+      />
       {user.status === "rejected" && (
         <Banner
           tone="danger"

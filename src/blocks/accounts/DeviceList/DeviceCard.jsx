@@ -11,7 +11,7 @@ import {
   IconCircle,
   Row,
 } from "#components";
-import { formatAge, formatDayAndTime } from "#utils";
+import { formatAge, formatDate } from "#utils";
 
 export function DeviceCard({ device, name, onRevoke }) {
   const { t } = useTranslation("accounts", { keyPrefix: "devices" });
@@ -36,7 +36,7 @@ export function DeviceCard({ device, name, onRevoke }) {
             </AppText>
           )}
           <AppText variant="secondary" color="textMuted">
-            {t("signedInAt", { date: formatDayAndTime(createdAt) })}
+            {t("signedInAt", { date: formatDate(createdAt) })}
           </AppText>
         </Column>
         {!isCurrent && (

@@ -15,7 +15,7 @@ export function DetailSection({ name, values }) {
           <Fragment key={field}>
             {index > 0 && <Divider />}
             <DetailRow
-              label={t(`fields.${field}`)}
+              label={t([`profile.shortLabels.${field}`, `fields.${field}`])}
               value={value || t("profile.notSet")}
             />
           </Fragment>

@@ -18,6 +18,7 @@ import {
 } from "#hooks";
 import { ThemeSheet } from "#sheets";
 
+import { AppLockSetting } from "../../device";
 import { SignOutButton } from "../SignOutButton";
 
 export function ProfileMenu() {
@@ -32,6 +33,7 @@ export function ProfileMenu() {
       <SectionHeader title={t("profile.sections.settings")} />
       <ListCard>
         <RouteRow routeName="Security" icon={KeyRound} />
+        <AppLockSetting />
         {!isAdmin && <RouteRow routeName="EmailPreferences" icon={Mail} />}
         <ListRow
           icon={SunMoon}

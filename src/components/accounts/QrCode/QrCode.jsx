@@ -1,10 +1,10 @@
-import { lazy, Suspense } from "react";
+import { Suspense } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, useColors } from "#styles";
 
-const QrCodeSvg = lazy(() => import("react-native-qrcode-svg"));
+import { QrCodeSvg } from "./QrCodeSvg";
 
 const CODE_SIZE = 176;
 // Scanners need a blank margin around the code.

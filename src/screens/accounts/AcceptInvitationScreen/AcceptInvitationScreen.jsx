@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { ExitLinkButton, InvitationForm } from "#blocks";
-import { InvalidLinkCard, QueryView, Screen } from "#components";
+import { InvitationForm, LinkOutcome } from "#blocks";
+import { QueryView, Screen } from "#components";
 import { useInvitationPreviewQuery } from "#hooks";
 import { getLinkState } from "#utils";
 
@@ -13,9 +13,7 @@ export function AcceptInvitationScreen({ route }) {
   return (
     <Screen width="narrow" title={t("title")}>
       {getLinkState(token, query) === "invalid" ? (
-        <InvalidLinkCard description={t("invalidLink")}>
-          <ExitLinkButton />
-        </InvalidLinkCard>
+        <LinkOutcome keyPrefix="acceptInvitation" linkState="invalid" />
       ) : (
         <QueryView query={query} skeletonCount={1}>
           {(invitation) => (

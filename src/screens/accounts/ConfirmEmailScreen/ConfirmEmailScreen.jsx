@@ -1,15 +1,8 @@
 import Mail from "lucide-react-native/icons/mail";
-import MailCheck from "lucide-react-native/icons/mail-check";
 import { useTranslation } from "react-i18next";
 
-import { ExitLinkButton } from "#blocks";
-import {
-  Button,
-  ErrorBanner,
-  InvalidLinkCard,
-  OutcomeCard,
-  Screen,
-} from "#components";
+import { LinkOutcome } from "#blocks";
+import { Button, ErrorBanner, OutcomeCard, Screen } from "#components";
 import { useConfirmEmailMutation } from "#hooks";
 import { getLinkState } from "#utils";
 
@@ -22,7 +15,7 @@ export function ConfirmEmailScreen({ route }) {
 
   return (
     <Screen width="narrow" title={t("title")}>
-      {linkState === "unused" && (
+      {linkState === "unused" ? (
         <OutcomeCard
           icon={Mail}
           title={t("promptTitle")}
@@ -35,21 +28,8 @@ export function ConfirmEmailScreen({ route }) {
             onPress={() => confirmEmail.mutate({ token })}
           />
         </OutcomeCard>
-      )}
-      {linkState === "accepted" && (
-        <OutcomeCard
-          icon={MailCheck}
-          tone="success"
-          title={t("doneTitle")}
-          description={t("doneDescription")}
-        >
-          <ExitLinkButton />
-        </OutcomeCard>
-      )}
-      {linkState === "invalid" && (
-        <InvalidLinkCard description={t("invalidLink")}>
-          <ExitLinkButton />
-        </InvalidLinkCard>
+      ) : (
+        <LinkOutcome keyPrefix="confirmEmail" linkState={linkState} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
   CallsWithoutSlotSetting,
@@ -8,15 +9,14 @@ import {
   ProfileMenu,
   ProfileSummary,
 } from "#blocks";
-import { Column, QueryView, Row, Screen } from "#components";
+import { Column, QueryView, Screen } from "#components";
 import { useProfileQuery } from "#hooks";
-import { useIsWideLayout } from "#styles";
+import { spacing, useIsWideLayout } from "#styles";
 
 export function ProfileScreen() {
   const { t } = useTranslation("accounts");
   const isWideLayout = useIsWideLayout();
   const query = useProfileQuery();
-  const Layout = isWideLayout ? Row : Column;
 
   return (
     <Screen
@@ -24,7 +24,7 @@ export function ProfileScreen() {
       width={isWideLayout ? "wide" : "regular"}
       onRefresh={query.refetch}
     >
-      <Layout gap={isWideLayout ? "xl" : "md"} align="stretch">
+      <Column style={isWideLayout && styles.twoColumns}>
         <Column isFlexible={isWideLayout}>
           <QueryView query={query}>
             {(profile) => (
@@ -45,7 +45,11 @@ export function ProfileScreen() {
           )}
           <ProfileMenu />
         </Column>
-      </Layout>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  twoColumns: { flexDirection: "row", gap: spacing.xl },
+});

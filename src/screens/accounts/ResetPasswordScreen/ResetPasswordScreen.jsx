@@ -1,13 +1,10 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 
-import { ExitLinkButton } from "#blocks";
+import { LinkOutcome } from "#blocks";
 import {
   AccountFormActions,
   Card,
-  InvalidLinkCard,
   NewPasswordField,
-  OutcomeCard,
   Screen,
 } from "#components";
 import { useResetPasswordMutation, useValidatedForm } from "#hooks";
@@ -26,7 +23,7 @@ export function ResetPasswordScreen({ route }) {
 
   return (
     <Screen width="narrow" title={t("title")}>
-      {linkState === "unused" && (
+      {linkState === "unused" ? (
         <Card gap="lg">
           <NewPasswordField
             control={form.control}
@@ -34,21 +31,8 @@ export function ResetPasswordScreen({ route }) {
           />
           <AccountFormActions form={form} label={t("submit")} />
         </Card>
-      )}
-      {linkState === "accepted" && (
-        <OutcomeCard
-          icon={CircleCheck}
-          tone="success"
-          title={t("doneTitle")}
-          description={t("doneDescription")}
-        >
-          <ExitLinkButton />
-        </OutcomeCard>
-      )}
-      {linkState === "invalid" && (
-        <InvalidLinkCard description={t("invalidLink")}>
-          <ExitLinkButton />
-        </InvalidLinkCard>
+      ) : (
+        <LinkOutcome keyPrefix="resetPassword" linkState={linkState} />
       )}
     </Screen>
   );

@@ -1,1 +1,0 @@
-export { ExitLinkButton } from "./ExitLinkButton";

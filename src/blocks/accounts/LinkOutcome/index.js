@@ -1,0 +1,1 @@
+export { LinkOutcome } from "./LinkOutcome";

@@ -1,1 +1,0 @@
-export { InvalidLinkCard } from "./InvalidLinkCard";

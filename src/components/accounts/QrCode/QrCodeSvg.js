@@ -1,0 +1,1 @@
+export { default as QrCodeSvg } from "react-native-qrcode-svg";
