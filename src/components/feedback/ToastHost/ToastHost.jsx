@@ -1,8 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import FlashMessage, { showMessage } from "react-native-flash-message";
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+} from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "#styles";
@@ -26,16 +30,23 @@ const ICON_BY_TONE = {
  * @param {keyof typeof ICON_BY_TONE} [tone]
  */
 export function showToast(message, tone = "success") {
-  showMessage({
-    message,
-    type: tone,
-    duration: tone === "success" ? 3000 : 7000,
-  });
+  showMessage({ message, type: tone });
 }
 
-function Toast({ message: { message, type: tone } }) {
+function Toast({ message: toast }) {
+  const { message, type: tone } = toast;
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
+
+  // The library's own timer would outlive an unmounted host.
+  useEffect(() => {
+    const timer = setTimeout(
+      hideMessage,
+      toast.type === "success" ? 3000 : 7000
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
     <View style={[styles.container, { marginTop: insets.top }]}>
       <Card role="alert" outline={tone} style={styles.toast}>
@@ -50,7 +61,7 @@ function Toast({ message: { message, type: tone } }) {
 export function ToastHost() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <FlashMessage position="top" MessageComponent={Toast} />
+      <FlashMessage position="top" autoHide={false} MessageComponent={Toast} />
     </View>
   );
 }
