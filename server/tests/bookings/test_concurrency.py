@@ -1,11 +1,13 @@
 import asyncio
 from collections import Counter
+from datetime import timedelta
 from random import Random
 
 import pytest
 from sqlalchemy import select
 
 from tercet.bookings.models import Booking, BookingStatus
+from tests.assessments.helpers import format_offset_time
 from tests.factories.assessments import (
     create_assessment,
     create_booking,
@@ -13,6 +15,7 @@ from tests.factories.assessments import (
 from tests.factories.users import (
     create_doctor,
 )
+from tests.fakes import START_TIME
 
 
 @pytest.fixture
@@ -68,3 +71,29 @@ async def test_50_interleaved_accepts_break_neither_limit(session, accept_concur
     assert status_counts == {200: 10, 409: 40}
     assert set(Counter(item.doctor_id for item in accepted).values()) == {1}
     assert set(Counter(item.assessment_id for item in accepted).values()) == {2}
+
+
+async def test_concurrent_reschedules_to_one_time_move_one_assessment(
+    session, amhp_client, amhp, doctor, second_doctor
+):
+    assessments = [
+        await create_booked_assessment(
+            session,
+            amhp,
+            [doctor, second_doctor],
+            scheduled_at=START_TIME + timedelta(days=day),
+        )
+        for day in range(1, 9)
+    ]
+
+    responses = await asyncio.gather(
+        *(
+            amhp_client.patch(
+                f"/assessments/{assessment.id}",
+                json={"scheduledAt": format_offset_time()},
+            )
+            for assessment in assessments
+        )
+    )
+
+    assert Counter(response.status_code for response in responses) == {200: 1, 409: 7}

@@ -102,3 +102,11 @@ async def test_cancelled_assessment_takes_no_phone_booking(
     response = await record_phone_booking(amhp_client, assessment, doctor)
 
     assert get_problem(response) == (409, "assessment_closed")
+
+
+async def test_phone_booking_refuses_a_user_who_is_not_a_doctor(
+    amhp_client, assessment, amhp
+):
+    response = await record_phone_booking(amhp_client, assessment, amhp)
+
+    assert get_problem(response) == (409, "doctor_not_verified")
