@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
@@ -38,7 +38,8 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      // Only in a browser is the nested sheet rendered outside this one.
+      aria-hidden={Platform.OS === "web" && isCovered}
       onRequestClose={onRequestClose}
     >
       {/* On Android, a modal is outside the app's own gesture root. */}
