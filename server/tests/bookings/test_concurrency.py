@@ -10,6 +10,7 @@ from tercet.bookings.models import Booking, BookingStatus
 from tests.assessments.helpers import format_offset_time
 from tests.factories.assessments import (
     create_assessment,
+    create_booked_assessment,
     create_booking,
 )
 from tests.factories.users import (

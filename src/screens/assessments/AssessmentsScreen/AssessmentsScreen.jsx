@@ -8,17 +8,14 @@ import {
   AssessmentPaneFrame,
   Button,
   Column,
-  EmptyState,
+  AssessmentPanes,
   Row,
   Screen,
   SegmentedControl,
-  SplitView,
 } from "#components";
 import { useDisclosure } from "#hooks";
 import { NewAssessmentSheet } from "#sheets";
 import { useIsWideLayout } from "#styles";
-
-const LIST_WIDTH = 400;
 
 export function AssessmentsScreen({ navigation, route }) {
   const { t } = useTranslation("assessments");
@@ -64,27 +61,22 @@ export function AssessmentsScreen({ navigation, route }) {
       )}
     </Column>
   );
-  const detail = selectedId ? (
-    <AssessmentDetail
-      key={selectedId}
-      assessmentId={selectedId}
-      frame={AssessmentPaneFrame}
-    />
-  ) : (
-    <EmptyState
-      icon={ClipboardList}
-      tone="neutral"
-      title={t("list.noSelection")}
-    />
-  );
 
   return (
     <Screen title={t("title")} width="wide" isScrollable={false}>
-      {isWideLayout ? (
-        <SplitView list={list} detail={detail} listWidth={LIST_WIDTH} />
-      ) : (
-        list
-      )}
+      <AssessmentPanes
+        list={list}
+        emptyIcon={ClipboardList}
+        emptyTitle={t("list.noSelection")}
+      >
+        {selectedId && (
+          <AssessmentDetail
+            key={selectedId}
+            assessmentId={selectedId}
+            frame={AssessmentPaneFrame}
+          />
+        )}
+      </AssessmentPanes>
       {newSheet.isOpen && (
         <NewAssessmentSheet
           onCreated={openAssessment}

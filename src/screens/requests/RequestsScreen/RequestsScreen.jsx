@@ -2,15 +2,8 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useTranslation } from "react-i18next";
 
 import { BookingDetail, RequestList } from "#blocks";
-import {
-  AssessmentPaneFrame,
-  EmptyState,
-  Screen,
-  SplitView,
-} from "#components";
+import { AssessmentPaneFrame, AssessmentPanes, Screen } from "#components";
 import { useIsWideLayout } from "#styles";
-
-const LIST_WIDTH = 400;
 
 export function RequestsScreen({ navigation, route }) {
   const { t } = useTranslation("requests");
@@ -23,27 +16,22 @@ export function RequestsScreen({ navigation, route }) {
   }
 
   const list = <RequestList selectedId={selectedId} onSelect={openBooking} />;
-  const detail = selectedId ? (
-    <BookingDetail
-      key={selectedId}
-      bookingId={selectedId}
-      frame={AssessmentPaneFrame}
-    />
-  ) : (
-    <EmptyState
-      icon={CalendarCheck}
-      tone="neutral"
-      title={t("list.noSelection")}
-    />
-  );
 
   return (
     <Screen title={t("title")} width="wide" isScrollable={false}>
-      {isWideLayout ? (
-        <SplitView list={list} detail={detail} listWidth={LIST_WIDTH} />
-      ) : (
-        list
-      )}
+      <AssessmentPanes
+        list={list}
+        emptyIcon={CalendarCheck}
+        emptyTitle={t("list.noSelection")}
+      >
+        {selectedId && (
+          <BookingDetail
+            key={selectedId}
+            bookingId={selectedId}
+            frame={AssessmentPaneFrame}
+          />
+        )}
+      </AssessmentPanes>
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { AssessmentPanes } from "./AssessmentPanes";
