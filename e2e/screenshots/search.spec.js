@@ -17,9 +17,16 @@ async function openSearch(openApp, postcode) {
   return page;
 }
 
+async function openMap(page) {
+  await page.getByRole("tab", { name: "Map" }).click();
+  // The coastline loads last.
+  await page.locator(".leaflet-tile-pane path").first().waitFor();
+}
+
 test("search results and selection", async ({ openApp }) => {
   const page = await openSearch(openApp, "SE5 8AZ");
-  await getButton(page, "Request booking").waitFor();
+  await openMap(page);
+  await page.getByRole("tab", { name: "List" }).click();
   await captureScreen(page, "search/results");
 
   await getButton(page, "Select").click();
@@ -29,9 +36,7 @@ test("search results and selection", async ({ openApp }) => {
 
 test("search map", async ({ openApp }) => {
   const page = await openSearch(openApp, "SE5 8AZ");
-  const landResponse = page.waitForResponse(/\/land\b/);
-  await page.getByRole("tab", { name: "Map" }).click();
-  await (await landResponse).finished();
+  await openMap(page);
   await captureScreen(page, "search/map");
 
   await getButton(page, /miles away/).click();
@@ -51,7 +56,9 @@ test("search sheets", async ({ openApp }) => {
 });
 
 test("search without a match", async ({ openApp }) => {
-  const page = await openSearch(openApp, "ZZ1 1ZZ");
+  const page = await openSearch(openApp, "SE5 8AZ");
+  await openMap(page);
+  await page.getByLabel("Assessment postcode").fill("ZZ1 1ZZ");
   await page.getByText("We can't find that postcode").waitFor();
   await captureScreen(page, "search/unknown-postcode");
 

@@ -21,7 +21,7 @@ export function useDoctorSelection(doctors) {
   }
 
   return {
-    isActive: selectedIds !== null,
+    isActive: selectedIds !== null && doctors.length > 1,
     selectedDoctors,
     isSelected,
     canToggle: (doctor) =>

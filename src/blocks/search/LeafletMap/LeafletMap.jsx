@@ -41,7 +41,7 @@ const MAP_OPTIONS = {
 
 function getViewport(map) {
   // The inset keeps labels from being cut off at the edges.
-  const bounds = map.getBounds().pad(-0.08);
+  const bounds = map.getBounds().pad(-0.11);
   return {
     map,
     pixelsPerLngDegree: map.getPixelWorldBounds().getSize().x / 360,
