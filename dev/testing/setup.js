@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { cleanup, configure } from "@testing-library/react-native";
 
 import * as stores from "../../src/stores";
 import { setWindowWidth } from "./device";
@@ -15,17 +15,15 @@ configure({ asyncUtilTimeout: 10_000 });
 // A microtask delivers query results inside the `act` scope that caused them.
 notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
 
-// Garbage collection timers must not keep the process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    timer.unref?.();
-    return timer;
-  },
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Toasts, cache writes and garbage collection leave timers that outlive a test.
+const delayedTimers = new Set();
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...args) => {
+  const timer = startTimer(callback, delayMs, ...args);
+  if (delayMs > 0) delayedTimers.add(timer);
+  return timer;
+};
+const cancelTimer = globalThis.clearTimeout;
 
 beforeEach(async () => {
   netInfo.reset();
@@ -35,4 +33,10 @@ beforeEach(async () => {
   }
   await AsyncStorage.clear();
   await setWindowWidth(PHONE_WIDTH);
+});
+
+afterEach(async () => {
+  await cleanup();
+  delayedTimers.forEach((timer) => cancelTimer(timer));
+  delayedTimers.clear();
 });

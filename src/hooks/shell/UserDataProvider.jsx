@@ -15,7 +15,8 @@ export function useUserData() {
   return use(UserDataContext);
 }
 
-function createUserData(userId, queryClient, { connectivity, storedFiles }) {
+function createUserData(userId, queryClient, services) {
+  const { connectivity, session, storedFiles } = services;
   const storage = createUserStorage(userId);
   const outbox = createOutbox({
     client: apiClient,
@@ -27,7 +28,15 @@ function createUserData(userId, queryClient, { connectivity, storedFiles }) {
         queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))
       ),
   });
-  return { storage, outbox, persistOptions: createPersistOptions(storage) };
+  const persistOptions = createPersistOptions({
+    ...storage,
+    // A throttled write can come after another tab has signed out.
+    async setItem(name, text) {
+      if (session.store.getState().userId === userId)
+        await storage.setItem(name, text);
+    },
+  });
+  return { storage, outbox, persistOptions };
 }
 
 function SignedInDataProvider({ userId, queryClient, children }) {
