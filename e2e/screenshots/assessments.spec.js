@@ -132,3 +132,11 @@ for (const [sheetName, menuItem] of [
     await captureScreen(page, `assessments/${sheetName}-sheet`);
   });
 }
+
+test("request booking sheet", async ({ openApp }) => {
+  const page = await openApp(await getSeededUser("AMHP"), "/search");
+  await page.getByLabel("Assessment postcode").fill("SE5 8AZ");
+  await page.getByRole("button", { name: /^Ask the nearest/ }).click();
+  await page.getByText("Which assessment is it for?").waitFor();
+  await captureScreen(page, "assessments/request-sheet");
+});
