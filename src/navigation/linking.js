@@ -35,6 +35,7 @@ function createStackForPath(path, { homeRouteName, tabRoutes, stackRoutes }) {
   if (!firstSegment) return [homeRoute];
 
   const target = parsePath(path);
+  if (target.name === homeRouteName) return [target];
   const isTarget = ({ name }) => name === target.name;
   if (tabRoutes.some(isTarget)) return [createTabsRoute(target)];
   if (stackRoutes.some(isTarget)) {
