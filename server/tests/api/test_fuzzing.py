@@ -2,12 +2,14 @@
 
 import json
 import os
+from itertools import product
 
 import hypothesis
 import pytest
 from schemathesis import GenerationMode, checks
 from sqlalchemy import text
 
+from tercet.core.pagination import encode_cursor
 from tests.api.harness import OPERATIONS, list_primary_callers, list_query_names
 
 SEED = int(os.environ.get("FUZZ_SEED", "2027"))
@@ -19,6 +21,7 @@ RESPONSE_CHECKS = [
     checks.content_type_conformance,
     checks.response_schema_conformance,
 ]
+UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
 EXTREME_VALUES = [
     "",
     "a\x00b",
@@ -28,7 +31,7 @@ EXTREME_VALUES = [
     "9999-12-31",
     "9999-12-31T23:59:59-23:59",
     "0001-01-01T00:00:00+23:59",
-    "00000000-0000-4000-8000-000000000000",
+    UNKNOWN_ID,
 ]
 # A query string cannot carry these.
 EXTREME_JSON_VALUES = [None, "\ud800", ["a\x00b"], {"a\x00b": 10**30}]
@@ -127,6 +130,18 @@ async def test_extreme_value_in_any_field_gets_a_conforming_response(api, operat
 
     for change in changes:
         await assert_conforming_response(api, operation_id, caller, request | change)
+
+
+@pytest.mark.parametrize(
+    "operation_id", [name for name in OPERATIONS if "cursor" in list_query_names(name)]
+)
+async def test_extreme_value_in_a_cursor_gets_a_conforming_response(api, operation_id):
+    request = api.build_valid_request(operation_id)
+    caller = list_primary_callers(operation_id)[0]
+
+    for value, tiebreakers in product(EXTREME_VALUES, [[], [1], [UNKNOWN_ID]]):
+        request["params"]["cursor"] = encode_cursor([value, *tiebreakers])
+        await assert_conforming_response(api, operation_id, caller, request)
 
 
 @pytest.mark.parametrize(("operation_id", "field_name"), ID_FIELDS)
