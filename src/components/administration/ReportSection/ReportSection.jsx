@@ -1,6 +1,8 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useTranslation } from "react-i18next";
 
+import { useIsWideLayout } from "#styles";
+
 import { Card } from "../../cards/Card";
 import { StatCard } from "../../cards/StatCard";
 import { EmptyState } from "../../feedback/EmptyState";
@@ -20,6 +22,10 @@ export function ReportSection({
   children,
 }) {
   const { t } = useTranslation("administration");
+  // On a phone, a year's spend needs the full width.
+  const figureRows = useIsWideLayout()
+    ? [figures]
+    : [figures.slice(0, 1), figures.slice(1)];
   return (
     <Column>
       <SectionHeader title={title} />
@@ -33,11 +39,13 @@ export function ReportSection({
         </Card>
       ) : (
         <>
-          <Row gap="md" align="stretch" canWrap>
-            {figures.map((figure) => (
-              <StatCard key={figure.label} {...figure} />
-            ))}
-          </Row>
+          {figureRows.map((row) => (
+            <Row key={row[0].label} gap="md" align="stretch" canWrap>
+              {row.map((figure) => (
+                <StatCard key={figure.label} {...figure} />
+              ))}
+            </Row>
+          ))}
           <Row gap="md" align="stretch" canWrap>
             {children}
           </Row>
