@@ -10,7 +10,7 @@ export const REASONS = {
   informalAdmission: "Declines admission.",
 };
 
-export function getToday() {
+function getToday() {
   return new Date().toLocaleDateString("en-CA", { timeZone: "Europe/London" });
 }
 
@@ -88,7 +88,7 @@ export async function signThroughApi(user, form) {
   });
 }
 
-export async function openSigningSheet(page) {
+async function openSigningSheet(page) {
   await getButton(page, "Sign form").click();
   await getButton(page, "Continue to sign").click();
 }
