@@ -13,7 +13,7 @@ import {
   Screen,
   showToast,
 } from "#components";
-import { useClaimForm, useDisclosure } from "#hooks";
+import { useClaimForm, useDisclosure, useOutboxItems } from "#hooks";
 import { SubmitClaimSheet } from "#sheets";
 import {
   formatServiceUserLabel,
@@ -29,6 +29,9 @@ export function ClaimEditor({ title, claim, payers }) {
   const editor = useClaimForm(claim, payers);
   const summary = useDisclosure();
   const { form } = editor;
+  const failedWrite = useOutboxItems({ recordId: claim.id }).find(
+    ({ status }) => status === "failed"
+  );
   const [isClosing, setIsClosing] = useState(false);
   const closeEditor = () => setIsClosing(true);
 
@@ -50,7 +53,7 @@ export function ClaimEditor({ title, claim, payers }) {
 
   const footer = (
     <>
-      <ErrorBanner error={form.submitError} />
+      <ErrorBanner error={form.submitError ?? failedWrite?.error} />
       <DetailRow
         isTotal
         label={t("amounts.total")}

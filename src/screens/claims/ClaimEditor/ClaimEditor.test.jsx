@@ -1,7 +1,14 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
-import { createId, pressButton, renderScreen, setIsOffline } from "#testing";
+import { createUserStorage } from "#services";
+import {
+  createId,
+  pressButton,
+  renderApp,
+  renderScreen,
+  setIsOffline,
+} from "#testing";
 
 import {
   buildClaim,
@@ -78,6 +85,58 @@ test("allows submission of an offline draft only once it has synced", async () =
     expect(screen.getByRole("button", { name: "Submit claim" })).toBeEnabled()
   );
   expect(server.getCalls("createClaim")).toHaveLength(1);
+});
+
+test("drafts a claim after an offline start, without an earlier visit to Claims", async () => {
+  const server = createDoctorClaimsServer({
+    assessments: [buildClaimableAssessment()],
+  });
+  const { unmount } = await renderApp({ server });
+  await waitFor(async () => {
+    const storedQueries = await createUserStorage(server.user.id).getItem(
+      "queries"
+    );
+    expect(storedQueries).toContain("LAM-20417");
+    expect(storedQueries).toContain("Fell ICB");
+  });
+  await unmount();
+  await setIsOffline(true);
+  await renderApp({ server });
+  await userEvent.press(await screen.findByRole("tab", { name: "Claims" }));
+
+  await pressButton(/Start claim/);
+  await userEvent.paste(await screen.findByLabelText("Miles"), "12");
+  await pressButton("Save draft");
+  await waitFor(() =>
+    expect(
+      screen.queryByLabelText("Miles", { includeHiddenElements: true })
+    ).toBeNull()
+  );
+
+  expect(
+    await screen.findByRole("button", { name: /Pending sync/ })
+  ).toHaveTextContent(/£205.40/);
+});
+
+test("replaces a draft that was refused on sync with its correction", async () => {
+  const server = await renderNewClaim();
+  await setIsOffline(true);
+  await pressButton("Review claim");
+  await pressButton("Close");
+  server.setError("createClaim", { status: 422, code: "unknown_fee_type" });
+  await setIsOffline(false);
+  await screen.findByText(/no longer has that fee type/);
+  server.resetResponse("createClaim");
+
+  await userEvent.press(screen.getByRole("radio", { name: /Out of hours/ }));
+  await pressButton("Review claim");
+
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Submit claim" })).toBeEnabled()
+  );
+  expect(server.getCalls("createClaim").at(-1).body.feeType).toBe(
+    "Out of hours"
+  );
 });
 
 test("requires the declaration", async () => {
