@@ -4,6 +4,8 @@ import { execFileSync } from "node:child_process";
 import { globSync, readFileSync } from "node:fs";
 import { gzipSync } from "node:zlib";
 
+import { AnyMap } from "@jridgewell/trace-mapping";
+
 const OUTPUT_DIRECTORY = "build/bundles";
 const MAX_BYTES = { web: 850_000, ios: 8_000_000, android: 8_000_000 };
 
@@ -13,7 +15,7 @@ function listBundleFiles(platform, pattern) {
 
 function listSources(platform) {
   return listBundleFiles(platform, "*.map").flatMap(
-    (path) => JSON.parse(readFileSync(path, "utf8")).sources
+    (path) => new AnyMap(readFileSync(path, "utf8")).sources
   );
 }
 

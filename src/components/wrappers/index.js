@@ -1,1 +1,3 @@
+export * from "./GestureRoot";
+export * from "./Keyboard";
 export * from "./Screen";

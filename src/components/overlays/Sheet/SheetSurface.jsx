@@ -1,17 +1,12 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { Modal, Platform, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, spacing, useColors, useIsWideLayout } from "#styles";
 
-const ENTERING_ANIMATION = {
-  animationName: { from: { transform: [{ translateY: 48 }] } },
-  animationDuration: 160,
-  animationTimingFunction: "ease-out",
-};
+import { GestureRoot } from "../../wrappers/GestureRoot";
+import { KeyboardAvoidingView } from "../../wrappers/Keyboard";
+import { SlideInView } from "./SlideInView";
 
 /** Lets a nested sheet hide the sheet below it from screen readers. */
 const SetIsCoveredContext = createContext(null);
@@ -29,7 +24,6 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDialog = useIsWideLayout();
-  const isMotionReduced = useReducedMotion();
   const [isCovered, setIsCovered] = useState(false);
   useCoverParentSheet();
   return (
@@ -43,9 +37,7 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
       onRequestClose={onRequestClose}
     >
       {/* On Android, a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView
-        style={[styles.root, { backgroundColor: colors.overlay }]}
-      >
+      <GestureRoot style={{ backgroundColor: colors.overlay }}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -59,7 +51,7 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
             { paddingTop: insets.top + spacing.xl },
           ]}
         >
-          <Animated.View
+          <SlideInView
             onAccessibilityEscape={onRequestClose}
             style={[
               styles.surface,
@@ -70,21 +62,19 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
                 backgroundColor: colors.surface,
                 borderColor: colors.border,
               },
-              !isMotionReduced && ENTERING_ANIMATION,
             ]}
           >
             <SetIsCoveredContext value={setIsCovered}>
               {children}
             </SetIsCoveredContext>
-          </Animated.View>
+          </SlideInView>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
   frame: {
     flex: 1,
     alignItems: "center",

@@ -1,12 +1,12 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing, useColors, useIsWideLayout } from "#styles";
 
 import { Column } from "../../layout/Column";
+import { KeyboardAvoidingView } from "../Keyboard";
 import { usePullToRefresh } from "../usePullToRefresh";
 import { ScreenBackground } from "./ScreenBackground";
 import { ScreenHeader } from "./ScreenHeader";
