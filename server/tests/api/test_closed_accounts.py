@@ -4,7 +4,6 @@ import pytest
 
 from tests.api.harness import OPERATIONS
 
-ROLES = {"doctor", "amhp"}
 # A closed doctor leaves the directory.
 DOCTOR_READS = {"getDoctor"}
 
@@ -21,9 +20,11 @@ async def list_successful_reads(api, callers):
     return reads
 
 
-@pytest.mark.parametrize("closed_caller", sorted(ROLES))
-async def test_closure_keeps_records_readable(api, closed_caller):
-    callers = {"admin"} | ROLES - {closed_caller}
+# An AMHP's closure cancels the doctor's booking, and with it the doctor's access.
+@pytest.mark.parametrize(
+    ("closed_caller", "callers"), [("doctor", ["admin", "amhp"]), ("amhp", ["admin"])]
+)
+async def test_closure_keeps_records_readable(api, closed_caller, callers):
     expected_reads = await list_successful_reads(api, callers)
 
     async with api.discard_changes():
