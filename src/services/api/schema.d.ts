@@ -2048,6 +2048,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/crash-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Crash Report
+         * @description Write a crash of the website, or of an app without Firebase, to the log.
+         */
+        post: operations["createCrashReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -3074,12 +3094,34 @@ export interface components {
             /** Suggestedpayerid */
             suggestedPayerId?: string | null;
         };
+        /** ConversationAssessment */
+        ConversationAssessment: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Serviceuserinitials */
+            serviceUserInitials: string;
+            /** Localref */
+            localRef: string;
+        };
+        /** ConversationPeer */
+        ConversationPeer: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            role: components["schemas"]["Role"];
+        };
         /** ConversationResponse */
         ConversationResponse: {
             /** Recipients */
             recipients: components["schemas"]["MessageRecipient"][];
-            /** Assessmentreference */
-            assessmentReference: string | null;
+            assessment: components["schemas"]["ConversationAssessment"] | null;
             /** Cansend */
             canSend: boolean;
             /** Messagecount */
@@ -3089,7 +3131,7 @@ export interface components {
         };
         /**
          * ConversationSummary
-         * @description `peer` is set for direct messages, the assessment fields for a thread.
+         * @description `peer` is set for direct messages, `assessment` for a thread.
          */
         ConversationSummary: {
             /**
@@ -3097,16 +3139,25 @@ export interface components {
              * Format: uuid
              */
             id: string;
-            peer: components["schemas"]["MessageRecipient"] | null;
-            /** Assessmentid */
-            assessmentId: string | null;
-            /** Assessmentreference */
-            assessmentReference: string | null;
-            /** Assessmentdistrict */
-            assessmentDistrict: string | null;
+            peer: components["schemas"]["ConversationPeer"] | null;
+            assessment: components["schemas"]["ConversationAssessment"] | null;
             /** Unreadcount */
             unreadCount: number;
             lastMessage: components["schemas"]["MessageResponse"];
+        };
+        /** CrashReportRequest */
+        CrashReportRequest: {
+            /** Errorname */
+            errorName: string;
+            /** Frames */
+            frames: string[];
+            /**
+             * Platform
+             * @enum {string}
+             */
+            platform: "android" | "ios" | "web";
+            /** Appversion */
+            appVersion?: string | null;
         };
         /** CurrentUser */
         CurrentUser: {
@@ -4028,6 +4079,8 @@ export interface components {
             /** Name */
             name: string;
             role: components["schemas"]["Role"];
+            /** Phones */
+            phones: string[];
         };
         /** MessageResponse */
         MessageResponse: {
@@ -5333,8 +5386,11 @@ export type ClaimableAssessment = components['schemas']['ClaimableAssessment'];
 export type ClauseStyle = components['schemas']['ClauseStyle'];
 export type ClinicalReasons = components['schemas']['ClinicalReasons'];
 export type CompletionUpdateRequest = components['schemas']['CompletionUpdateRequest'];
+export type ConversationAssessment = components['schemas']['ConversationAssessment'];
+export type ConversationPeer = components['schemas']['ConversationPeer'];
 export type ConversationResponse = components['schemas']['ConversationResponse'];
 export type ConversationSummary = components['schemas']['ConversationSummary'];
+export type CrashReportRequest = components['schemas']['CrashReportRequest'];
 export type CurrentUser = components['schemas']['CurrentUser'];
 export type CurrentUserOrganisation = components['schemas']['CurrentUserOrganisation'];
 export type DetentionGround = components['schemas']['DetentionGround'];
@@ -10864,6 +10920,48 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Reports"];
                 };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+            /** @description The server or a dependency failed */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    createCrashReport: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CrashReportRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused */
             "4XX": {

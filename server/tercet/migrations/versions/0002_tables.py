@@ -879,6 +879,18 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_claims_paying_org_id_assessed_at_number"),
+        "claims",
+        ["paying_org_id", "assessed_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_doctor_name_number"),
+        "claims",
+        ["paying_org_id", "doctor_name", "number"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_claims_paying_org_id_paid_on_submitted_at"),
         "claims",
         ["paying_org_id", "paid_on", "submitted_at"],
@@ -912,6 +924,12 @@ def upgrade() -> None:
         op.f("ix_claims_paying_org_id_submitted_at_number"),
         "claims",
         ["paying_org_id", "submitted_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_claims_paying_org_id_total_pence_number"),
+        "claims",
+        ["paying_org_id", "total_pence", "number"],
         unique=False,
     )
     op.create_index(
@@ -991,9 +1009,7 @@ def upgrade() -> None:
         ),
         sa.Column("signer_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("encrypted_fields", sa.LargeBinary(), nullable=False),
-        sa.Column(
-            "field_authors", postgresql.JSONB(astext_type=sa.Text()), nullable=False
-        ),
+        sa.Column("encrypted_field_authors", sa.LargeBinary(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column(
             "signed_wording", postgresql.JSONB(astext_type=sa.Text()), nullable=True
