@@ -128,7 +128,7 @@ test("cancels with the doctors who have travelled", async () => {
     screen.getByRole("checkbox", { name: "Dr Priya Nair" })
   );
 
-  await pressButton("Cancel assessment");
+  await pressButton("Yes, cancel assessment");
 
   expect(server.getCalls("cancelAssessment")).toMatchObject([
     { body: { travelledDoctorIds: [booking.doctorId] } },

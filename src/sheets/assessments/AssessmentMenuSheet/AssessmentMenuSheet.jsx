@@ -55,7 +55,7 @@ function getMenuItems(assessment) {
       sheet: PhoneBookingSearchSheet,
     },
     isOpen && {
-      titleKey: "cancel.submit",
+      titleKey: "cancel.menuItem",
       icon: CircleX,
       color: "danger",
       sheet: CancelAssessmentSheet,
