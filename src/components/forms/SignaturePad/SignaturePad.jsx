@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import { radii, sizes, spacing, useColors } from "#styles";
 import { buildSignaturePath } from "#utils";
@@ -10,6 +9,7 @@ import { Touchable } from "../../buttons/Touchable";
 import { FieldFrame } from "../../inputs/FieldFrame";
 import { AppText } from "../../texts/AppText";
 import { SignatureDrawing } from "../SignatureDrawing";
+import { StrokeDetector } from "./StrokeDetector";
 
 // The server prints the strokes in a box of the same aspect ratio.
 const IMAGE_SIZE = { width: 600, height: 300 };
@@ -56,20 +56,14 @@ export function SignaturePad({ value, onChange, error }) {
     onChange(strokesRef.current);
   }
 
-  const gesture = usePanGesture({
-    testID: "signature",
-    disableReanimated: true,
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: beginStroke,
-    onUpdate: extendStroke,
-    onFinalize: endStroke,
-  });
-
   return (
     <FieldFrame error={error}>
       <View>
-        <GestureDetector gesture={gesture}>
+        <StrokeDetector
+          onBegin={beginStroke}
+          onMove={extendStroke}
+          onEnd={endStroke}
+        >
           <View
             accessible
             role="img"
@@ -97,7 +91,7 @@ export function SignaturePad({ value, onChange, error }) {
               />
             </View>
           </View>
-        </GestureDetector>
+        </StrokeDetector>
         {strokes.length > 0 && (
           <Touchable style={styles.clearButton} onPress={clearStrokes}>
             <AppText variant="label" color="onPaper">
