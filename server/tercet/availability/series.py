@@ -72,6 +72,8 @@ async def extend_series(
     if target.recurrence_group_id is None:
         raise ConflictError("slot_not_recurring", f"slot {slot_id} has no series")
     series = await fetch_series(transaction, target, target.start - timedelta(weeks=1))
+    if any(slot.id in occurrence_ids for slot in series):
+        raise ConflictError("duplicate_slot_id", "occurrenceIds must be new ids")
     occupied = await fetch_occupied_intervals(transaction, doctor.id, series[-1].start)
 
     slots = []

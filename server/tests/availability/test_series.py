@@ -52,3 +52,11 @@ async def test_single_slot_cannot_be_extended(client, create_slot_ids):
     response = await extend_series(client, slot_id)
 
     assert response.json()["code"] == "slot_not_recurring"
+
+
+async def test_extension_cannot_reuse_an_id_of_its_series(client, create_slot_ids):
+    slot_ids = await create_slot_ids(occurrenceCount=2)
+
+    response = await extend_series(client, slot_ids[0], occurrenceIds=slot_ids)
+
+    assert (response.status_code, response.json()["code"]) == (409, "duplicate_slot_id")
