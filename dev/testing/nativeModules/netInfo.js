@@ -3,6 +3,7 @@ let isConnected = true;
 
 export const netInfo = {
   configure() {},
+  refresh: jest.fn(),
 
   addEventListener(listener) {
     listeners.add(listener);

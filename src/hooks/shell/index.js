@@ -1,6 +1,6 @@
 export * from "./useArePreferencesLoaded";
+export * from "./useDataFreshness";
 export * from "./useLinks";
-export * from "./useOldestDataTime";
 export * from "./useOutbox";
 export { UserDataProvider } from "./UserDataProvider";
 export { useRealtimeEvent } from "./useRealtime";

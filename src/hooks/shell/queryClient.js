@@ -1,8 +1,13 @@
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 const STALE_TIME_MS = 30_000;
+const RECOVERY_INTERVAL_MS = 20_000;
 const MAX_RETRY_COUNT = 1;
 const REFUSED_STATUSES = [403, 404];
+
+export function hasFailedToRefresh({ state }) {
+  return state.data !== undefined && Boolean(state.error?.isTransient);
+}
 
 function shouldRetryQuery(failureCount, error) {
   return error.status >= 500 && failureCount < MAX_RETRY_COUNT;
@@ -23,6 +28,8 @@ export function createQueryClient() {
       queries: {
         networkMode: "always",
         refetchOnReconnect: true,
+        refetchInterval: (query) =>
+          hasFailedToRefresh(query) && RECOVERY_INTERVAL_MS,
         staleTime: STALE_TIME_MS,
         // A garbage-collected query would leave the persisted cache too.
         gcTime: Infinity,

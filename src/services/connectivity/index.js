@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 import { createStore } from "zustand";
 
 /** Creates a store of `{isOffline}` that follows NetInfo. */
@@ -10,5 +11,9 @@ export function createConnectivity() {
   NetInfo.addEventListener(({ isConnected }) =>
     store.setState({ isOffline: isConnected === false })
   );
+  // iOS reports no network change that happened in the background.
+  AppState.addEventListener("change", (appState) => {
+    if (appState === "active") NetInfo.refresh();
+  });
   return store;
 }
