@@ -4,14 +4,12 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 
-import { ToastHost } from "#components";
+import { GestureRoot, KeyboardProvider, ToastHost } from "#components";
 import {
   ServicesContext,
   useAppTheme,
@@ -53,7 +51,7 @@ export function AppProviders({ services, children }) {
   const theme = useAppTheme();
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
@@ -67,6 +65,6 @@ export function AppProviders({ services, children }) {
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,13 +1,13 @@
 import { createStackNavigator } from "@react-navigation/stack";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { useIsWideLayout } from "#styles";
 
 import { TABS_ROUTE_NAME } from "./routes";
 import { Sidebar } from "./Sidebar";
 import { TabNavigator } from "./TabNavigator";
+import { useScreenAnimation } from "./useScreenAnimation";
 
 const Stack = createStackNavigator();
 
@@ -16,10 +16,10 @@ function getScreenId(path, params) {
   return path.replace(/:(\w+)/g, (_, name) => params?.[name]);
 }
 
-/** The root stack. It holds the sidebar, which so stays beside pushed screens. */
+/** The root stack. Its layout keeps the sidebar beside pushed screens. */
 export function StackNavigator({ homeRouteName, tabRoutes, stackRoutes }) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  const animation = useScreenAnimation();
   const hasTabs = tabRoutes.length > 0;
   const hasSidebar = useIsWideLayout() && hasTabs;
 
@@ -37,7 +37,7 @@ export function StackNavigator({ homeRouteName, tabRoutes, stackRoutes }) {
       screenOptions={{
         headerShown: false,
         cardStyle: styles.content,
-        ...(isMotionReduced && { animation: "none" }),
+        animation,
       }}
     >
       {hasTabs && (

@@ -73,9 +73,6 @@ export function getRouteTable(user) {
     routes.filter(({ name, tab }) => tab && name === tabName)
   );
   const stackRoutes = routes.filter(({ tab }) => !tab);
-  const homeRoute =
-    stackRoutes.find(({ name }) => name === HOME_ROUTE_NAMES[audience]) ??
-    stackRoutes[0];
-  const homeRouteName = tabRoutes.length ? TABS_ROUTE_NAME : homeRoute.name;
+  const homeRouteName = HOME_ROUTE_NAMES[audience] ?? TABS_ROUTE_NAME;
   return { homeRouteName, tabRoutes, stackRoutes };
 }

@@ -1,0 +1,5 @@
+import { useReducedMotion } from "react-native-reanimated";
+
+export function useScreenAnimation() {
+  return useReducedMotion() ? "none" : "default";
+}
