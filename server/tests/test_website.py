@@ -45,3 +45,9 @@ async def test_index_is_revalidated(client, path):
     response = await client.get(path)
 
     assert response.headers["Cache-Control"] == "no-cache"
+
+
+async def test_unknown_api_path_returns_404_problem(client):
+    response = await client.get("/api/unknown", headers={"Accept": "*/*"})
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")

@@ -10,13 +10,13 @@ from sqlalchemy import ColumnElement, Row, Select, any_, func, or_, select, unio
 from sqlalchemy.orm import aliased
 
 from tercet.assessments.models import Assessment
-from tercet.audit.date_range import build_date_range_match, require_ordered_dates
 from tercet.audit.models import AuditEntry
 from tercet.audit.schemas import AuditEntrySummary, AuditFilter, AuditScope
 from tercet.audit.scopes import build_organisation_match, resolve_scope
 from tercet.audit.service import record_audit_entry
 from tercet.claims.models import Claim
 from tercet.core.csv_export import stream_csv
+from tercet.core.date_range import build_date_range_match, require_ordered_dates
 from tercet.core.london_time import LONDON
 from tercet.core.pagination import Page, PageRequest, fetch_page
 from tercet.core.text_search import build_text_match

@@ -7,10 +7,15 @@ from pydantic import AfterValidator
 from tercet.audit import entries
 from tercet.audit.schemas import AuditEntrySummary, AuditFilter, AuditScope
 from tercet.auth.dependencies import Admin, VerifiedUser
-from tercet.core.csv_export import CsvResponse, build_csv_response
 from tercet.core.fields import CalendarDate, Line
 from tercet.core.pagination import Page
-from tercet.core.routing import PageQuery, RequestTransaction, create_router
+from tercet.core.routing import (
+    CsvResponse,
+    PageQuery,
+    RequestTransaction,
+    build_csv_response,
+    create_router,
+)
 from tercet.users.fields import remove_title
 
 router = create_router("audit")

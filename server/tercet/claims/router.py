@@ -26,10 +26,15 @@ from tercet.claims.schemas import (
     DoctorClaimTotals,
     InboxTotals,
 )
-from tercet.core.csv_export import CsvResponse, build_csv_response
 from tercet.core.london_time import get_london_date
 from tercet.core.pagination import Page
-from tercet.core.routing import PageQuery, RequestTransaction, create_router
+from tercet.core.routing import (
+    CsvResponse,
+    PageQuery,
+    RequestTransaction,
+    build_csv_response,
+    create_router,
+)
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 

@@ -1,11 +1,10 @@
-"""Streamed CSV downloads that open correctly in Excel."""
+"""Streamed CSV that opens correctly in Excel."""
 
 import csv
 import io
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from typing import Any
 
-from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select
 
 from tercet.core.transaction import Resources, open_transaction
@@ -44,13 +43,3 @@ async def stream_csv(
         )
         async for rows in result.partitions():
             yield format_csv_rows(map(convert_row, rows))
-
-
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
-
-
-def build_csv_response(content: AsyncIterator[str], file_name: str) -> CsvResponse:
-    return CsvResponse(
-        content, headers={"Content-Disposition": f'attachment; filename="{file_name}"'}
-    )

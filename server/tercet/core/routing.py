@@ -1,9 +1,10 @@
-"""The router factory and the dependencies that every router shares."""
+"""The router factory, and the dependencies and responses that routers share."""
 
-from collections.abc import Callable, Coroutine
+from collections.abc import AsyncIterator, Callable, Coroutine
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, Query, Request, Response
+from fastapi.responses import StreamingResponse
 from fastapi.routing import APIRoute
 
 from tercet.core.idempotency import DuplicateRequestError, store_idempotent_response
@@ -28,6 +29,16 @@ class TransactionalRoute(APIRoute):
                 return response
 
         return handle_request
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+def build_csv_response(content: AsyncIterator[str], file_name: str) -> CsvResponse:
+    return CsvResponse(
+        content, headers={"Content-Disposition": f'attachment; filename="{file_name}"'}
+    )
 
 
 def create_router(tag: str) -> APIRouter:

@@ -85,7 +85,7 @@ class Transaction:
         )
 
     async def commit(self) -> None:
-        """Commit now. Services call this only to keep a write before raising."""
+        """Commit early, to keep a write despite a later error or to release locks."""
         await self.session.commit()
         callbacks, self._commit_callbacks = self._commit_callbacks, []
         for callback in callbacks:

@@ -13,7 +13,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tercet.audit.date_range import require_ordered_dates
+from tercet.core.date_range import require_ordered_dates
 from tercet.core.errors import InvalidInputError
 from tercet.core.london_time import LONDON
 

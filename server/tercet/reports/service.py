@@ -9,9 +9,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tercet.assessments.models import Assessment
-from tercet.audit.date_range import build_date_range_match
 from tercet.audit.models import AuditEntry
 from tercet.claims.models import Claim
+from tercet.core.date_range import build_date_range_match
 from tercet.core.london_time import get_london_date
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import PAYER_TYPES, Organisation, OrganisationType

@@ -1,3 +1,5 @@
+"""Filters by a range of Europe/London dates."""
+
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
