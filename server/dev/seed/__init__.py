@@ -1,28 +1,27 @@
 """Fictional data, relative to the time of seeding."""
 
-from importlib import import_module
-from importlib.util import find_spec
-
 from sqlalchemy import exists, select
 
+from dev.seed.administration import seed_administration
+from dev.seed.assessments import seed_assessments
+from dev.seed.claims import seed_claims
 from dev.seed.directory import seed_directory
+from dev.seed.forms import seed_forms
+from dev.seed.messages import seed_messages
+from dev.seed.notifications import seed_notifications
 from dev.seed.slots import seed_slots
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
 
-SEED_STEPS = [seed_slots] + [
-    getattr(import_module(f"dev.seed.{name}"), f"seed_{name}")
-    for name in [
-        "accounts",
-        "assessments",
-        "claims",
-        "forms",
-        "messages",
-        "search",
-        "administration",
-        "notifications",
-    ]
-    if find_spec(f"dev.seed.{name}")
+# Each step may use the records of the steps before it.
+SEED_STEPS = [
+    seed_slots,
+    seed_assessments,
+    seed_claims,
+    seed_forms,
+    seed_messages,
+    seed_administration,
+    seed_notifications,
 ]
 
 
