@@ -1,7 +1,10 @@
 """The details with which a doctor or AMHP applies for verification."""
 
+from datetime import timedelta
+
 from sqlalchemy import delete
 
+from tercet.auth.throttling import RateLimit, consume_attempt
 from tercet.core.errors import ConflictError, FieldError, InvalidInputError
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation, OrganisationType
@@ -15,6 +18,8 @@ from tercet.users.models import DoctorProfile, Membership, Role, User, UserStatu
 from tercet.users.principal import Principal
 from tercet.users.queries import lock_user
 from tercet.users.schemas import AccountApplication, ApplicationRequest
+
+CORRECTION_LIMIT = RateLimit("application_correction", 10, timedelta(hours=1))
 
 
 async def validate_application(
@@ -54,9 +59,16 @@ def assign_application(user: User, application: ApplicationRequest) -> None:
 
 
 async def submit_application(
-    transaction: Transaction, user: User, application: ApplicationRequest
+    transaction: Transaction,
+    user: User,
+    application: ApplicationRequest,
+    *,
+    is_correction: bool = False,
 ) -> None:
-    """Add the membership and profile of a flushed `user`, and notify the admins."""
+    """Add the membership and profile of a flushed `user`.
+
+    The admins are notified, unless this corrects an application that awaits them.
+    """
     transaction.session.add(Membership(user_id=user.id, org_id=application.org_id))
     if application.role == Role.DOCTOR:
         transaction.session.add(
@@ -66,7 +78,8 @@ async def submit_application(
                 s12_expiry_date=application.s12_expiry_date,
             )
         )
-    await notify_verifying_admins(transaction, user, "verificationRequested")
+    if not is_correction:
+        await notify_verifying_admins(transaction, user, "verificationRequested")
     await emit_member_changed(transaction, application.org_id, user.id)
 
 
@@ -101,13 +114,18 @@ async def replace_application(
     user = await lock_user(transaction, principal.id)
     require_applicant(user)
     await validate_application(transaction, application)
+    await consume_attempt(transaction, CORRECTION_LIMIT, str(user.id))
     for model in (Membership, DoctorProfile):
         await transaction.session.execute(delete(model).filter_by(user_id=user.id))
-    if user.verifying_org_id != application.org_id:
+    is_same_organisation = user.verifying_org_id == application.org_id
+    is_correction = is_same_organisation and user.status == UserStatus.PENDING
+    if not is_same_organisation:
         await emit_member_changed(transaction, user.verifying_org_id, user.id)
     assign_application(user, application)
     user.version += 1
-    await submit_application(transaction, user, application)
+    await submit_application(
+        transaction, user, application, is_correction=is_correction
+    )
     record_user_action(transaction, user, "user.reapplied")
     emit_user_changed(transaction, user.id)
     return await get_application(transaction, principal)

@@ -34,7 +34,8 @@ async def update_profile_change(
         change.requested_at = transaction.now
         transaction.session.add(change)
         record_user_action(transaction, user, "user.changeRequested")
-        await notify_verifying_admins(transaction, user, "profileChangeRequested")
+        if stored_change is None:
+            await notify_verifying_admins(transaction, user, "profileChangeRequested")
     elif stored_change and not any(getattr(change, name) for name in REVIEWED_FIELDS):
         await transaction.session.delete(stored_change)
 

@@ -152,11 +152,11 @@ async def test_restoring_one_value_keeps_the_rest_of_the_change(session, patch_p
     assert (change["name"], change["gmcNumber"]) == (None, "7654321")
 
 
-async def test_repeated_change_notifies_the_admin_once(session, patch_profile):
+async def test_corrected_change_notifies_the_admin_once(session, patch_profile):
     organisation = await create_organisation(session)
     admin = await create_admin(session, organisation)
     doctor = await create_doctor(session, organisation)
-    await patch_profile(doctor, name="Priya Shah")
+    await patch_profile(doctor, name="Priya Sha")
 
     await patch_profile(doctor, name="Priya Shah")
 

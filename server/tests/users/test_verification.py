@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from tercet.notifications.models import Notification, QueuedEmail
+from tercet.users.applications import CORRECTION_LIMIT
 from tercet.users.models import DoctorProfile, Membership, UserStatus, Verification
 from tests.factories.auth import build_application
 from tests.factories.rows import save_row
@@ -142,6 +143,39 @@ async def test_rejected_user_applies_to_another_organisation(
     user = (await client.get("/me")).json()
     assert (user["status"], user["statusReason"]) == ("pending", None)
     assert user["orgIds"] == [str(other_organisation.id)]
+
+
+async def test_correcting_a_pending_application_notifies_no_admin(
+    session, create_client, applicant, organisation
+):
+    await create_admin(session, organisation)
+    body = build_application(organisation)
+
+    await create_client(applicant).put("/me/application", json=body)
+
+    assert await session.scalar(select(Notification.id)) is None
+
+
+async def test_applying_after_a_rejection_notifies_the_admins(
+    session, create_client, organisation
+):
+    admin = await create_admin(session, organisation)
+    doctor = await create_doctor(session, organisation, status=UserStatus.REJECTED)
+    body = build_application(organisation)
+
+    await create_client(doctor).put("/me/application", json=body)
+
+    assert list(await session.scalars(select(Notification.user_id))) == [admin.id]
+
+
+async def test_corrections_are_throttled(create_client, applicant, organisation):
+    client, body = create_client(applicant), build_application(organisation)
+    for _ in range(CORRECTION_LIMIT.max_attempt_count):
+        await client.put("/me/application", json=body)
+
+    response = await client.put("/me/application", json=body)
+
+    assert response.status_code == 429
 
 
 async def test_correcting_the_role_removes_the_doctor_profile(
