@@ -3,6 +3,7 @@
 Rotation is safe while the server runs, and safe to repeat after an interruption.
 """
 
+from contextlib import suppress
 from pathlib import Path
 
 from sqlalchemy import Column, bindparam, select, tuple_, update
@@ -59,9 +60,13 @@ async def rotate_column(transaction: Transaction, column: Column[bytes]) -> int:
 
 def rotate_files(directory: Path, encryptor: Encryptor) -> int:
     paths = [path for path in directory.glob("??/*") if not path.suffix]
+    file_count = 0
     for path in paths:
-        write_file_atomically(path, encryptor.rotate(path.read_bytes()))
-    return len(paths)
+        # A running server may have deleted the file since it was listed.
+        with suppress(FileNotFoundError):
+            write_file_atomically(path, encryptor.rotate(path.read_bytes()))
+            file_count += 1
+    return file_count
 
 
 async def rotate_stored_data(transaction: Transaction) -> tuple[int, int]:
