@@ -2,7 +2,7 @@ const { execSync } = require("node:child_process");
 
 const { defineConfig } = require("@playwright/test");
 
-const { APP_URL, DEFAULT_PORT, VIEWPORTS } = require("./e2e/support/settings");
+const { APP_URL, SERVER_PORT, VIEWPORTS } = require("./e2e/support/settings");
 
 function findChromium() {
   const command = "command -v chromium || command -v chromium-browser";
@@ -10,7 +10,7 @@ function findChromium() {
 }
 
 const webServer = {
-  command: `poetry -C server run python -m dev.e2e_server --port ${DEFAULT_PORT}`,
+  command: `poetry -C server run python -m dev.e2e_server --port ${SERVER_PORT}`,
   env: { WEB_BUILD_DIRECTORY: `${__dirname}/dist` },
   url: `${APP_URL}/api/health`,
   timeout: 300_000,
@@ -48,6 +48,7 @@ module.exports = defineConfig({
       dependencies: ["clock"],
     },
     { name: "screenshots", testDir: "e2e/screenshots", timeout: 300_000 },
+    { name: "benchmark", testMatch: "*.benchmark.js", timeout: 600_000 },
   ],
   webServer: process.env.E2E_APP_URL ? undefined : webServer,
 });

@@ -73,6 +73,13 @@ export async function createTeam({
   return { organisation, admin, amhp, doctors };
 }
 
+export function createNotifications(user, count) {
+  return sendRequest(
+    "POST",
+    `/e2e/users/${user.id}/notifications?count=${count}`
+  );
+}
+
 export function listEmails(recipient) {
   return sendRequest(
     "GET",

@@ -1,6 +1,7 @@
 export { expect } from "@playwright/test";
 
 export {
+  createNotifications,
   createOrganisation,
   createTeam,
   createUser,

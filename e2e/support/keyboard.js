@@ -1,7 +1,7 @@
 const MAX_TAB_COUNT = 120;
 
 /** Presses Tab until `locator` has the focus. */
-export async function focusWithKeyboard(locator) {
+async function focusWithKeyboard(locator) {
   await locator.waitFor();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     if (await locator.evaluate((element) => element.matches(":focus"))) return;

@@ -1,8 +1,8 @@
-export const DEFAULT_PORT = 8790;
+export const SERVER_PORT = process.env.E2E_PORT ?? 8790;
 
 // Set both variables to test against servers that are already running.
 export const APP_URL =
-  process.env.E2E_APP_URL ?? `http://localhost:${DEFAULT_PORT}`;
+  process.env.E2E_APP_URL ?? `http://localhost:${SERVER_PORT}`;
 export const API_URL = process.env.E2E_API_URL ?? APP_URL;
 
 export const VIEWPORTS = {

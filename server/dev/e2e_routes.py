@@ -10,6 +10,7 @@ from dev.seed.users import build_email, create_user
 from tercet.core.mail import EmailMessage
 from tercet.core.routing import RequestTransaction, create_router
 from tercet.core.schemas import RequestModel
+from tercet.notifications.service import notify_user
 from tercet.organisations.models import Organisation, OrganisationType
 from tercet.users.models import Role, UserStatus
 
@@ -63,6 +64,19 @@ async def create_user_fixture(
         acting_authority="Lakeside Council" if fixture.role == Role.AMHP else None,
     )
     return {"id": user.id, "name": user.name, "email": user.email}
+
+
+@router.post("/users/{user_id}/notifications")
+async def create_notification_fixtures(
+    user_id: UUID, count: int, transaction: RequestTransaction
+) -> None:
+    params = {
+        "amhpName": "Eli Turner",
+        "district": "SE5",
+        "scheduledAt": transaction.now.isoformat(),
+    }
+    for _ in range(count):
+        notify_user(transaction, user_id, "bookingRequested", "/requests", params)
 
 
 @router.get("/emails")
