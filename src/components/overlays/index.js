@@ -1,3 +1,4 @@
 export * from "./ConfirmSheet";
 export * from "./DiscardGuard";
 export * from "./Sheet";
+export * from "./ValidatedFormSheet";

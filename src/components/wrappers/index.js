@@ -1,3 +1,4 @@
 export * from "./GestureRoot";
 export * from "./Keyboard";
+export * from "./PaneFrame";
 export * from "./Screen";

@@ -11,6 +11,6 @@ export {
   useInboxTotalsQuery,
 } from "./useClaims";
 export * from "./useClaimTransitions";
-export * from "./useDownloadMutation";
+export * from "./useExportClaimsMutation";
 export * from "./useOrganisations";
 export * from "./useReceipts";

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import {
   AppText,
-  AssessmentPaneFrame,
   AssessmentStatusBadge,
   DataTable,
+  PaneFrame,
   SplitView,
 } from "#components";
 import { useRowSelection, useTableColumns } from "#hooks";
@@ -61,7 +61,7 @@ export function AssessmentTable(tableProps) {
           <AssessmentDetail
             key={selectedId}
             assessmentId={selectedId}
-            frame={AssessmentPaneFrame}
+            frame={PaneFrame}
           />
         )
       }

@@ -22,7 +22,7 @@ import { DetailsSection } from "./DetailsSection";
 import { MissingDetailsCard } from "./MissingDetailsCard";
 import { OutcomeCard } from "./OutcomeCard";
 
-/** One assessment inside `frame`, which is Screen or AssessmentPaneFrame. */
+/** One assessment inside `frame`, which is Screen or PaneFrame. */
 export function AssessmentDetail({ assessmentId, frame: Frame }) {
   const { t } = useTranslation("assessments");
   const user = useCurrentUser();

@@ -3,15 +3,13 @@ import FileText from "lucide-react-native/icons/file-text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, SplitView } from "#components";
+import { ListDetailView } from "#components";
 import { useFormsQuery } from "#hooks";
 import { useIsWideLayout } from "#styles";
 import { getPageItems } from "#utils";
 
 import { FormList } from "../FormList";
 import { FormPane } from "./FormPane";
-
-const LIST_WIDTH = 380;
 
 /** A list of forms. The wide layout shows the selected one beside it. */
 export function FormBrowser({ assessmentId }) {
@@ -30,12 +28,17 @@ export function FormBrowser({ assessmentId }) {
       onSelect={({ id }) => (isSplit ? setSelectedId(id) : openForm(id))}
     />
   );
-  if (!isSplit) return list;
 
-  const detail = selectedId ? (
-    <FormPane key={selectedId} formId={selectedId} onOpenForm={openForm} />
-  ) : (
-    <EmptyState icon={FileText} title={t("list.noSelection")} />
+  return (
+    <ListDetailView
+      isSplit={isSplit}
+      list={list}
+      emptyIcon={FileText}
+      emptyTitle={t("list.noSelection")}
+    >
+      {selectedId && (
+        <FormPane key={selectedId} formId={selectedId} onOpenForm={openForm} />
+      )}
+    </ListDetailView>
   );
-  return <SplitView listWidth={LIST_WIDTH} list={list} detail={detail} />;
 }

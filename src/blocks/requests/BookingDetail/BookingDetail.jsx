@@ -24,7 +24,7 @@ import { RequestCard } from "../RequestCard";
 import { AnsweredBookingCard } from "./AnsweredBookingCard";
 import { ParticipantsSection } from "./ParticipantsSection";
 
-/** A doctor's booking inside `frame`, which is Screen or AssessmentPaneFrame. */
+/** A doctor's booking inside `frame`, which is Screen or PaneFrame. */
 export function BookingDetail({ bookingId, frame: Frame }) {
   const { t } = useTranslation("requests");
   const navigation = useNavigation();

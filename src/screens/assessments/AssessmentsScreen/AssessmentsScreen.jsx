@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { AssessmentDetail, AssessmentList, TeamAssessmentList } from "#blocks";
 import {
-  AssessmentPaneFrame,
   Button,
   Column,
-  AssessmentPanes,
+  ListDetailView,
+  PaneFrame,
   Row,
   Screen,
   SegmentedControl,
@@ -64,7 +64,8 @@ export function AssessmentsScreen({ navigation, route }) {
 
   return (
     <Screen title={t("title")} width="wide" isScrollable={false}>
-      <AssessmentPanes
+      <ListDetailView
+        isSplit={isWideLayout}
         list={list}
         emptyIcon={ClipboardList}
         emptyTitle={t("list.noSelection")}
@@ -73,10 +74,10 @@ export function AssessmentsScreen({ navigation, route }) {
           <AssessmentDetail
             key={selectedId}
             assessmentId={selectedId}
-            frame={AssessmentPaneFrame}
+            frame={PaneFrame}
           />
         )}
-      </AssessmentPanes>
+      </ListDetailView>
       {newSheet.isOpen && (
         <NewAssessmentSheet
           onCreated={openAssessment}

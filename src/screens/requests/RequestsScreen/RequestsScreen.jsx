@@ -2,7 +2,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useTranslation } from "react-i18next";
 
 import { BookingDetail, RequestList } from "#blocks";
-import { AssessmentPaneFrame, AssessmentPanes, Screen } from "#components";
+import { ListDetailView, PaneFrame, Screen } from "#components";
 import { useIsWideLayout } from "#styles";
 
 export function RequestsScreen({ navigation, route }) {
@@ -19,7 +19,8 @@ export function RequestsScreen({ navigation, route }) {
 
   return (
     <Screen title={t("title")} width="wide" isScrollable={false}>
-      <AssessmentPanes
+      <ListDetailView
+        isSplit={isWideLayout}
         list={list}
         emptyIcon={CalendarCheck}
         emptyTitle={t("list.noSelection")}
@@ -28,10 +29,10 @@ export function RequestsScreen({ navigation, route }) {
           <BookingDetail
             key={selectedId}
             bookingId={selectedId}
-            frame={AssessmentPaneFrame}
+            frame={PaneFrame}
           />
         )}
-      </AssessmentPanes>
+      </ListDetailView>
     </Screen>
   );
 }

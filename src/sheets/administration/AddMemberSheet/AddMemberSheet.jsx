@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import {
   AppText,
-  Button,
   EmailField,
-  ErrorBanner,
   SegmentedControl,
-  Sheet,
   showToast,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useAddMemberMutation,
@@ -47,20 +45,12 @@ export function AddMemberSheet({ initialGroup, onAdded, onClose }) {
   }
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("title")}
-      hasUnsavedChanges={form.formState.isDirty}
+
+      submitLabel={t(`${group}.confirm`)}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t(`${group}.confirm`)}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       <SegmentedControl
         label={t("role")}
@@ -82,6 +72,6 @@ export function AddMemberSheet({ initialGroup, onAdded, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

@@ -4,13 +4,11 @@ import Eraser from "lucide-react-native/icons/eraser";
 import { useTranslation } from "react-i18next";
 
 import {
-  Button,
   Column,
-  ErrorBanner,
   IconText,
   PasswordField,
-  Sheet,
   showToast,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useCloseAccountMutation,
@@ -33,21 +31,14 @@ export function CloseAccountSheet({ onClose }) {
   });
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("title")}
       description={t("description")}
+      submitLabel={t("confirm")}
+      isDestructive
+      hasUnsavedChanges={false}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            variant="danger"
-            label={t("confirm")}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       <Column gap="sm">
         <IconText icon={Eraser} variant="secondary">
@@ -67,6 +58,6 @@ export function CloseAccountSheet({ onClose }) {
         name="password"
         label={t("password")}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

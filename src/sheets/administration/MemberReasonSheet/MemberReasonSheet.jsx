@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, ErrorBanner, Sheet, showToast, TextField } from "#components";
+import { showToast, TextField, ValidatedFormSheet } from "#components";
 import {
   useRejectUserMutation,
   useSuspendUserMutation,
@@ -40,22 +40,14 @@ export function MemberReasonSheet({ action, member, onClose }) {
   });
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t(`${action}.title`, wording)}
       description={t(`${action}.description`, wording)}
-      hasUnsavedChanges={form.formState.isDirty}
+
+      submitLabel={t(`${action}.confirm`, wording)}
+      isDestructive
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            variant="danger"
-            label={t(`${action}.confirm`, wording)}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       <TextField
         control={form.control}
@@ -64,6 +56,6 @@ export function MemberReasonSheet({ action, member, onClose }) {
         hint={t(`${action}.hint`)}
         multiline
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import {
   Banner,
-  Button,
-  ErrorBanner,
   OptionListField,
-  Sheet,
   showToast,
   TextField,
+  ValidatedFormSheet,
 } from "#components";
 import { useValidatedForm, useVerifyUserMutation } from "#hooks";
 import {
@@ -50,21 +48,13 @@ export function VerifyMemberSheet({ member, onClose }) {
   );
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("verify.title", wording)}
       description={t("verify.description", wording)}
       hasUnsavedChanges={form.formState.dirtyFields.note}
+      submitLabel={t("verify.confirm", wording)}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t("verify.confirm", wording)}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       {member.isEmailConfirmed ? (
         <Banner
@@ -93,6 +83,6 @@ export function VerifyMemberSheet({ member, onClose }) {
         isOptional
         multiline
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

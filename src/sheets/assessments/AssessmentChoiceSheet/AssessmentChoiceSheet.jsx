@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
-import { AssessmentFormSheet, Banner, OptionListField } from "#components";
+import { Banner, OptionListField, ValidatedFormSheet } from "#components";
 import {
   useAssessmentQuery,
   useAssessmentsQuery,
@@ -67,13 +67,13 @@ export function AssessmentChoiceSheet({
   });
 
   return (
-    <AssessmentFormSheet form={form} {...sheetProps}>
+    <ValidatedFormSheet form={form} {...sheetProps}>
       {fixedAssessmentId ? (
         <FixedAssessment assessmentId={fixedAssessmentId} />
       ) : (
         <AssessmentChoiceFields form={form} search={search} />
       )}
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }
 

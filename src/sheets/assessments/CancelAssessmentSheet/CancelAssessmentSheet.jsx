@@ -3,10 +3,10 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  AssessmentFormSheet,
   Banner,
   OptionListField,
   TextField,
+  ValidatedFormSheet,
 } from "#components";
 import { useCancelAssessmentMutation, useValidatedForm } from "#hooks";
 import { assessmentCancellationSchema, getBookedDoctorOptions } from "#utils";
@@ -34,7 +34,7 @@ export function CancelAssessmentSheet({ assessment, onClose }) {
   );
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("cancel.title")}
       description={t("cancel.description")}
@@ -66,6 +66,6 @@ export function CancelAssessmentSheet({ assessment, onClose }) {
         isOptional
         multiline
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

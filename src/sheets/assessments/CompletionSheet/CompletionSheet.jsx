@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  AssessmentFormSheet,
   ChipGroupField,
   OptionListField,
   SelectField,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useCompleteAssessmentMutation,
@@ -74,7 +74,7 @@ export function CompletionSheet({ assessment, onClose }) {
   const textKey = isCorrection ? "correct" : "complete";
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t(`${textKey}.title`)}
       description={t(`${textKey}.description`)}
@@ -114,6 +114,6 @@ export function CompletionSheet({ assessment, onClose }) {
         ]}
         isOptional
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  AssessmentFormSheet,
   ChipGroupField,
   SelectField,
   TextField,
+  ValidatedFormSheet,
 } from "#components";
 import { useAssessmentUpdateForm } from "#hooks";
 import { assessmentDetailsSchema, getChoiceOptions } from "#utils";
@@ -27,7 +27,7 @@ export function EditAssessmentSheet({ assessment, onClose }) {
   });
 
   return (
-    <AssessmentFormSheet form={form} title={t("edit.title")} onClose={onClose}>
+    <ValidatedFormSheet form={form} title={t("edit.title")} onClose={onClose}>
       <ServiceUserFields form={form} />
       <TextField
         control={form.control}
@@ -54,6 +54,6 @@ export function EditAssessmentSheet({ assessment, onClose }) {
         isMultiple
         isOptional
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

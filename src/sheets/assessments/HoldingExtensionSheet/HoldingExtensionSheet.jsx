@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { AssessmentFormSheet, CheckboxField, TextField } from "#components";
+import { CheckboxField, TextField, ValidatedFormSheet } from "#components";
 import { useExtendHoldingPowerMutation, useValidatedForm } from "#hooks";
 import { holdingExtensionSchema } from "#utils";
 
@@ -23,7 +23,7 @@ export function HoldingExtensionSheet({ assessment, onClose }) {
   });
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("extension.title")}
       description={t("extension.description")}
@@ -41,6 +41,6 @@ export function HoldingExtensionSheet({ assessment, onClose }) {
         name="isGroundConfirmed"
         label={t("extension.ground")}
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

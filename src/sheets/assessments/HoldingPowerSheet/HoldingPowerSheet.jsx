@@ -2,7 +2,7 @@ import Info from "lucide-react-native/icons/info";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { AssessmentFormSheet, Banner, ChipGroupField } from "#components";
+import { Banner, ChipGroupField, ValidatedFormSheet } from "#components";
 import { useAssessmentUpdateForm } from "#hooks";
 import {
   getChangedInstant,
@@ -48,7 +48,7 @@ export function HoldingPowerSheet({ assessment, onClose }) {
     : HOLDING_POWERS;
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("holding.title")}
       description={t("holding.description")}
@@ -76,6 +76,6 @@ export function HoldingPowerSheet({ assessment, onClose }) {
           timeLabel={t("holding.startTime")}
         />
       )}
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
-import { AssessmentFormSheet } from "#components";
+import { ValidatedFormSheet } from "#components";
 import {
   useCreateAssessmentMutation,
   useCurrentUser,
@@ -46,7 +46,7 @@ export function NewAssessmentSheet({ onCreated, onClose }) {
   });
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("create.title")}
       description={t("create.description")}
@@ -61,6 +61,6 @@ export function NewAssessmentSheet({ onCreated, onClose }) {
       <DateAndTimeFields control={form.control} />
       <AmhpServiceField control={form.control} />
       <ServiceUserFields form={form} />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

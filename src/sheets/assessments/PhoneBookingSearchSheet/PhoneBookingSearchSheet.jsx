@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import {
   AppText,
-  AssessmentFormSheet,
   OptionList,
   QueryView,
   SearchInput,
   useFieldProps,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useDebouncedValue,
@@ -50,7 +50,7 @@ export function PhoneBookingSearchSheet({ assessment, onClose }) {
   }
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("phone.title")}
       description={t("phone.searchDescription")}
@@ -70,7 +70,7 @@ export function PhoneBookingSearchSheet({ assessment, onClose }) {
           {...selectionProps}
         />
       )}
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }
 

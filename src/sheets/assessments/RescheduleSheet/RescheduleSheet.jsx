@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { AssessmentFormSheet, ChipGroupField } from "#components";
+import { ChipGroupField, ValidatedFormSheet } from "#components";
 import { useAssessmentUpdateForm } from "#hooks";
 import {
   formatDuration,
@@ -33,7 +33,7 @@ export function RescheduleSheet({ assessment, onClose }) {
   ].map((value) => ({ value, label: formatDuration(value * MINUTE_MS) }));
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t("reschedule.title")}
       description={
@@ -53,6 +53,6 @@ export function RescheduleSheet({ assessment, onClose }) {
         name="postcode"
         label={t("fields.postcode")}
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  Button,
   DateField,
   DetailRow,
-  ErrorBanner,
-  Sheet,
   TextField,
+  ValidatedFormSheet,
 } from "#components";
 import { useMarkClaimsPaidMutation, useValidatedForm } from "#hooks";
 import {
@@ -30,25 +28,23 @@ export function MarkClaimsPaidSheet({ claims, onClose }) {
       outcome.showResults(await mutation.mutateAsync({ claims, ...payment })),
   });
 
-  if (outcome.sheetProps) return <Sheet {...outcome.sheetProps} />;
-
-  const footer = (
-    <>
-      <ErrorBanner error={form.submitError} />
-      <Button
-        label={t("pay.action")}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
+  // The same component type keeps the native modal mounted.
+  if (outcome.sheetProps) {
+    return (
+      <ValidatedFormSheet
+        form={form}
+        hasUnsavedChanges={false}
+        {...outcome.sheetProps}
       />
-    </>
-  );
+    );
+  }
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("pay.title", { count: claims.length })}
       description={t("pay.description")}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={footer}
+      submitLabel={t("pay.action")}
       onClose={onClose}
     >
       <DetailRow
@@ -72,6 +68,6 @@ export function MarkClaimsPaidSheet({ claims, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  Button,
   DateField,
-  ErrorBanner,
-  Sheet,
   showToast,
   TextField,
+  ValidatedFormSheet,
 } from "#components";
 import { useUpdateOrganisationMutation, useValidatedForm } from "#hooks";
 import { formatPoundsInput, ratesSchema, toDateString } from "#utils";
@@ -43,25 +41,14 @@ export function RatesSheet({ rates, onClose }) {
     },
   });
 
-  const footer = (
-    <>
-      <ErrorBanner error={form.submitError} />
-      <Button
-        label={t("rates.save")}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
-  );
-
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t(rates ? "rates.change" : "rates.set")}
       description={t(
         rates ? "rates.changeDescription" : "rates.setDescription"
       )}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={footer}
+      submitLabel={t("rates.save")}
       onClose={onClose}
     >
       <FeeFields control={form.control} />
@@ -77,6 +64,6 @@ export function RatesSheet({ rates, onClose }) {
         name="effectiveFrom"
         label={t("rates.effectiveFrom")}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

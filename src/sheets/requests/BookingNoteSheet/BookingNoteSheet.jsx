@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { AssessmentFormSheet, showToast, TextField } from "#components";
+import { showToast, TextField, ValidatedFormSheet } from "#components";
 import {
   useAcceptBookingMutation,
   useCancelBookingMutation,
@@ -47,7 +47,7 @@ export function BookingNoteSheet({ action, booking, onDone, onClose }) {
   });
 
   return (
-    <AssessmentFormSheet
+    <ValidatedFormSheet
       form={form}
       title={t(`noteSheet.${action}.title`)}
       description={t(`noteSheet.${action}.description`, {
@@ -65,6 +65,6 @@ export function BookingNoteSheet({ action, booking, onDone, onClose }) {
         isOptional={!isReasonRequired}
         multiline
       />
-    </AssessmentFormSheet>
+    </ValidatedFormSheet>
   );
 }

@@ -2,17 +2,12 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { sizes, spacing } from "#styles";
 
-import { Column, Row } from "../../layout";
-import { AppText } from "../../texts";
+import { Column } from "../../layout/Column";
+import { Row } from "../../layout/Row";
+import { AppText } from "../../texts/AppText";
 
 /** Replaces Screen for a detail beside its list. `footer` goes in the header. */
-export function AssessmentPaneFrame({
-  title,
-  subtitle,
-  actions,
-  footer,
-  children,
-}) {
+export function PaneFrame({ title, subtitle, actions, footer, children }) {
   return (
     <Column isFlexible style={styles.pane}>
       <Row style={styles.header}>

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../buttons";
-import { ErrorBanner } from "../../feedback";
-import { Sheet } from "../../overlays";
+import { Button } from "../../buttons/Button";
+import { ErrorBanner } from "../../feedback/ErrorBanner";
+import { Sheet } from "../Sheet";
 
 /** A Sheet that submits `form`, the result of useValidatedForm. */
-export function AssessmentFormSheet({
+export function ValidatedFormSheet({
   form,
   submitLabel,
   isDestructive,

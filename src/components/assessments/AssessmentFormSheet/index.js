@@ -1,1 +1,0 @@
-export { AssessmentFormSheet } from "./AssessmentFormSheet";

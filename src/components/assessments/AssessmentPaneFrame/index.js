@@ -1,1 +1,0 @@
-export { AssessmentPaneFrame } from "./AssessmentPaneFrame";

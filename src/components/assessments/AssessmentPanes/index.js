@@ -1,1 +1,0 @@
-export { AssessmentPanes } from "./AssessmentPanes";

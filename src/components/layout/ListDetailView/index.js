@@ -1,0 +1,1 @@
+export { ListDetailView } from "./ListDetailView";

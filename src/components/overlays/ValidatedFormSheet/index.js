@@ -1,0 +1,1 @@
+export { ValidatedFormSheet } from "./ValidatedFormSheet";
