@@ -1,11 +1,7 @@
-import { execFileSync } from "node:child_process";
-
 import { expect } from "@playwright/test";
+import { TOTP } from "otpauth";
 
 import { createOrganisation, createUser, listEmails, PASSWORD } from "./api";
-
-const TOTP_SCRIPT =
-  "import pyotp, sys, time; print(pyotp.TOTP(sys.argv[1]).at(time.time(), counter_offset=int(sys.argv[2])))";
 
 export const getButton = (page, name) =>
   page.getByRole("button", { name, exact: true });
@@ -29,10 +25,10 @@ export async function createDoctor(fields) {
 
 /** Returns the code of the time step `stepOffset` after the current one. */
 export function generateAuthenticatorCode(secret, stepOffset = 0) {
-  const scriptArguments = ["-c", TOTP_SCRIPT, secret, String(stepOffset)];
-  return execFileSync("server/.venv/bin/python", scriptArguments)
-    .toString()
-    .trim();
+  const totp = new TOTP({ secret });
+  return totp.generate({
+    timestamp: Date.now() + stepOffset * totp.period * 1000,
+  });
 }
 
 /** Enables the user's second factor, and returns its secret. */
