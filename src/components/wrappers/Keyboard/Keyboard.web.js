@@ -1,3 +1,7 @@
 // A browser keeps the focused field above the keyboard by itself.
 export { Fragment as KeyboardProvider } from "react";
-export { KeyboardAvoidingView } from "react-native";
+export {
+  KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from "react-native";

@@ -1,1 +1,6 @@
-export { KeyboardAvoidingView, KeyboardProvider } from "./Keyboard";
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from "./Keyboard";

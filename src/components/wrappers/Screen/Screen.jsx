@@ -1,12 +1,16 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useContext, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing, useColors, useIsWideLayout } from "#styles";
 
 import { Column } from "../../layout/Column";
-import { KeyboardAvoidingView } from "../Keyboard";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "../Keyboard";
 import { usePullToRefresh } from "../usePullToRefresh";
 import { ScreenBackground } from "./ScreenBackground";
 import { ScreenHeader } from "./ScreenHeader";
@@ -41,6 +45,7 @@ export function Screen({
   const navigation = useContext(NavigationContext);
   const { banner, tabActions } = useContext(ScreenSlotsContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const isTab = navigation?.getState().type === "tab";
   const goBack =
@@ -59,6 +64,8 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      // Scrolling content follows the caret instead of shrinking.
+      enabled={!isScrollable}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={[styles.flexible, { backgroundColor: colors.background }]}
@@ -88,7 +95,8 @@ export function Screen({
           {banner}
         </Column>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxl}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -100,7 +108,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <Column
             isFlexible
@@ -110,7 +118,12 @@ export function Screen({
           </Column>
         )}
         {Boolean(footer) && (
-          <View
+          <KeyboardStickyView
+            enabled={isScrollable}
+            offset={{ opened: bottomInset }}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
             style={[
               styles.footer,
               {
@@ -123,7 +136,7 @@ export function Screen({
             <Column gap="sm" style={columnStyle}>
               {footer}
             </Column>
-          </View>
+          </KeyboardStickyView>
         )}
       </View>
     </KeyboardAvoidingView>
