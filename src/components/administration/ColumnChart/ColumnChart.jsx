@@ -1,5 +1,9 @@
 import { lazy, Suspense, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
+import { Banner } from "../../feedback/Banner";
 
 // The chart library stays out of the website's first load.
 const ColumnChartPlot = lazy(() => import("./ColumnChartPlot"));
@@ -11,15 +15,23 @@ const ColumnChartPlot = lazy(() => import("./ColumnChartPlot"));
  * @param {(value: number) => string} [props.formatAxisValue]
  */
 export function ColumnChart(props) {
+  const { t } = useTranslation("administration");
   const [width, setWidth] = useState(0);
   return (
     <View
+      testID="column-chart"
       style={styles.container}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Suspense>
-        {width > 0 && <ColumnChartPlot key={width} width={width} {...props} />}
-      </Suspense>
+      <ErrorBoundary
+        fallback={<Banner tone="warning" message={t("reports.chartFailed")} />}
+      >
+        <Suspense>
+          {width > 0 && (
+            <ColumnChartPlot key={width} width={width} {...props} />
+          )}
+        </Suspense>
+      </ErrorBoundary>
     </View>
   );
 }
