@@ -14,6 +14,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const WALL_TIME_PATTERN = /^20\d\d-\d\d-\d\d \d\d:\d\d$/;
+
 /**
  * @param {import("dayjs").ConfigType} value An instant, or a London date or
  *   wall time without an offset. An ambiguous wall time resolves to the earlier
@@ -26,6 +28,21 @@ export function toLondonTime(value = Date.now()) {
 /** Converts a London "YYYY-MM-DD" date and "HH:mm" time to an ISO instant. */
 export function toInstant(date, time = "00:00") {
   return toLondonTime(`${date} ${time}`).toISOString();
+}
+
+/** Returns the instant of a form's `date` and `time`, or null while they are partial. */
+export function parseInstant(date, time) {
+  return WALL_TIME_PATTERN.test(`${date} ${time}`)
+    ? toInstant(date, time)
+    : null;
+}
+
+/** @returns {"repeated" | "skipped" | null} What a clock change does to `time` on `date`. */
+export function findClockChange(date, time) {
+  const instant = parseInstant(date, time);
+  if (!instant) return null;
+  if (formatTime(instant) !== time) return "skipped";
+  return formatTime(Date.parse(instant) + HOUR_MS) === time ? "repeated" : null;
 }
 
 export function toDateString(value) {
@@ -93,3 +110,6 @@ export function formatAge(value, now = Date.now()) {
 
 i18n.services.formatter.add("longDate", (value) => formatLongDate(value));
 i18n.services.formatter.add("dayAndTime", (value) => formatDayAndTime(value));
+i18n.services.formatter.add("wholeMinutes", (seconds) =>
+  formatDuration(Math.ceil(seconds / 60) * MINUTE_MS)
+);

@@ -1,4 +1,5 @@
 import {
+  findClockChange,
   formatAge,
   formatDayAndTime,
   formatDuration,
@@ -16,6 +17,18 @@ test.each([
   ["a nonexistent time", "2027-03-28", "01:30", "2027-03-28T01:30:00.000Z"],
 ])("toInstant resolves %s", (_, date, time, expected) => {
   expect(toInstant(date, time)).toBe(expected);
+});
+
+test.each([
+  ["2027-10-31", "00:59", null],
+  ["2027-10-31", "01:00", "repeated"],
+  ["2027-10-31", "02:00", null],
+  ["2027-03-28", "01:59", "skipped"],
+  ["2027-03-28", "02:00", null],
+  ["0002-03-28", "01:30", null],
+  ["2027-03-28", "", null],
+])("findClockChange reports %s %s as %s", (date, time, expected) => {
+  expect(findClockChange(date, time)).toBe(expected);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 export * from "./Checkbox";
 export * from "./ChipGroup";
+export * from "./ClockChangeNotice";
 export * from "./DateTimeInput";
 export * from "./FieldFrame";
 export * from "./Input";

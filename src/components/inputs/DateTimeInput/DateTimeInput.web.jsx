@@ -3,7 +3,9 @@ import { useId, useState } from "react";
 import { View } from "react-native";
 
 import { typography } from "#styles";
+import { formatLongDate } from "#utils";
 
+import { AppText } from "../../texts/AppText";
 import { FieldFrame } from "../FieldFrame";
 import { useInputBoxStyle } from "../useInputBoxStyle";
 
@@ -19,7 +21,11 @@ const INPUT_STYLE = {
   fontSize: typography.body.fontSize,
 };
 
-/** The browser's date or time input. */
+// The input follows the browser's locale, where 01/09 may be 9 January.
+const IS_BRITISH_LOCALE =
+  new Intl.DateTimeFormat().resolvedOptions().locale === "en-GB";
+
+/** The browser's date or time input. Other locales also get the value in UK form. */
 export function DateTimeInput({
   mode,
   value,
@@ -56,6 +62,11 @@ export function DateTimeInput({
           }}
         />
       </View>
+      {!IS_BRITISH_LOCALE && Boolean(value) && (
+        <AppText variant="caption" color="textMuted">
+          {mode === "date" ? formatLongDate(value) : value}
+        </AppText>
+      )}
     </FieldFrame>
   );
 }

@@ -33,5 +33,7 @@ test("says when requests are throttled", async () => {
 
   await requestLink(server);
 
-  expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Too many attempts. Try again in 2 min.")
+  ).toBeOnTheScreen();
 });

@@ -2,7 +2,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DateField, Row, SelectField, TextField, TimeField } from "#components";
+import {
+  ClockChangeNotice,
+  DateField,
+  Row,
+  SelectField,
+  TextField,
+  TimeField,
+} from "#components";
 import { useCurrentUser } from "#hooks";
 import { getAmhpServices } from "#utils";
 
@@ -60,22 +67,25 @@ export function DateAndTimeFields({ control, dateLabel, timeLabel }) {
   const { t } = useTranslation("assessments");
 
   return (
-    <Row gap="md" align="flex-start" canWrap>
-      <View style={styles.wideField}>
-        <DateField
-          control={control}
-          name="date"
-          label={dateLabel ?? t("fields.date")}
-        />
-      </View>
-      <View style={styles.timeField}>
-        <TimeField
-          control={control}
-          name="time"
-          label={timeLabel ?? t("fields.time")}
-        />
-      </View>
-    </Row>
+    <>
+      <Row gap="md" align="flex-start" canWrap>
+        <View style={styles.wideField}>
+          <DateField
+            control={control}
+            name="date"
+            label={dateLabel ?? t("fields.date")}
+          />
+        </View>
+        <View style={styles.timeField}>
+          <TimeField
+            control={control}
+            name="time"
+            label={timeLabel ?? t("fields.time")}
+          />
+        </View>
+      </Row>
+      <ClockChangeNotice control={control} />
+    </>
   );
 }
 

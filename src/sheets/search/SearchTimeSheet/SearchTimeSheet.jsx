@@ -1,34 +1,45 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, Chip, DateField, Row, Sheet, TimeField } from "#components";
+import {
+  Banner,
+  Button,
+  Chip,
+  ClockChangeNotice,
+  DateField,
+  Row,
+  Sheet,
+  TimeField,
+} from "#components";
 import { useNow, useValidatedForm } from "#hooks";
 import {
   HOUR_MS,
   MINUTE_MS,
-  formatTime,
+  parseInstant,
   searchTimeSchema,
-  toDateString,
-  toInstant,
+  splitInstant,
 } from "#utils";
 
 const PRESET_HOUR_COUNTS = [1, 2, 4];
 const PRESET_STEP_MS = 5 * MINUTE_MS;
+const PAST_TOLERANCE_MS = 15 * MINUTE_MS;
 
 export function SearchTimeSheet({ criteria, onApply, onClose }) {
   const { t } = useTranslation("search");
   const now = useNow();
-  const scheduledAt = criteria.scheduledAt ?? now;
   const form = useValidatedForm({
     schema: searchTimeSchema,
-    defaultValues: {
-      date: toDateString(scheduledAt),
-      time: formatTime(scheduledAt),
-    },
-    onSubmit: ({ date, time }) => {
-      const isNow = date === toDateString(now) && time === formatTime(now);
-      onApply({ scheduledAt: isNow ? null : toInstant(date, time) });
-    },
+    defaultValues: splitInstant(criteria.scheduledAt ?? now),
+    onSubmit: applyFields,
   });
+  const { isDirty } = form.formState;
+  const { date, time } = useWatch({ control: form.control });
+  const enteredInstant = parseInstant(date, time);
+  const isPast = Date.parse(enteredInstant) < now - PAST_TOLERANCE_MS;
+
+  function applyFields() {
+    onApply({ scheduledAt: isDirty ? enteredInstant : criteria.scheduledAt });
+  }
 
   function applyPreset(hourCount) {
     const stepCount = Math.round((now + hourCount * HOUR_MS) / PRESET_STEP_MS);
@@ -59,6 +70,10 @@ export function SearchTimeSheet({ criteria, onApply, onClose }) {
       </Row>
       <DateField control={form.control} name="date" label={t("when.date")} />
       <TimeField control={form.control} name="time" label={t("when.time")} />
+      <ClockChangeNotice control={form.control} />
+      {isPast && (
+        <Banner role="status" tone="warning" message={t("when.pastTime")} />
+      )}
     </Sheet>
   );
 }
