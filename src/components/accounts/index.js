@@ -1,5 +1,4 @@
 export * from "./accountFields";
-export { AccountFormActions } from "./AccountFormActions";
 export { OutcomeCard } from "./OutcomeCard";
 export { QrCode } from "./QrCode";
 export { RecoveryCodesCard } from "./RecoveryCodesCard";

@@ -2,8 +2,8 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   Card,
+  FormActions,
   FullNameField,
   NewPasswordField,
   OutcomeCard,
@@ -57,7 +57,7 @@ export function InvitationForm({ invitation, token }) {
         label={t("fields.password")}
         onSubmitEditing={form.submit}
       />
-      <AccountFormActions form={form} label={t("register.submit")} />
+      <FormActions form={form} label={t("register.submit")} />
     </Card>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import {
-  AccountFormActions,
   AuthenticatorCodeField,
   Button,
   Card,
+  FormActions,
   QrCode,
   SecretText,
   showToast,
@@ -71,7 +71,7 @@ export function AuthenticatorStep({ setup }) {
           control={form.control}
           onSubmitEditing={form.submit}
         />
-        <AccountFormActions form={form} label={t("authenticator.submit")} />
+        <FormActions form={form} label={t("authenticator.submit")} />
       </Card>
     </>
   );

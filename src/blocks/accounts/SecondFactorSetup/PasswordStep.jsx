@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   Card,
   CurrentPasswordField,
+  FormActions,
   TaskHeading,
 } from "#components";
 import { useStartSecondFactorSetupMutation, useValidatedForm } from "#hooks";
@@ -28,7 +28,7 @@ export function PasswordStep({ onStarted }) {
         control={form.control}
         onSubmitEditing={form.submit}
       />
-      <AccountFormActions form={form} label={t("continue")} />
+      <FormActions form={form} label={t("continue")} />
     </Card>
   );
 }

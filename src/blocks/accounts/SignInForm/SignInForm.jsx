@@ -4,13 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   Banner,
   Button,
   Card,
   Column,
   CurrentPasswordField,
   EmailField,
+  FormActions,
 } from "#components";
 import { useSession, useSignInMutation, useValidatedForm } from "#hooks";
 import { SignInCodeSheet } from "#sheets";
@@ -57,7 +57,7 @@ export function SignInForm() {
         onSubmitEditing={form.submit}
       />
       <Column gap="sm">
-        <AccountFormActions form={form} label={t("signIn.title")} />
+        <FormActions form={form} label={t("signIn.title")} />
         <Button
           isCompact
           variant="text"

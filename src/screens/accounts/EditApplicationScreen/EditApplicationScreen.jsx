@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { ApplicationFields } from "#blocks";
 import {
-  AccountFormActions,
   Banner,
   DiscardGuard,
+  FormActions,
   QueryView,
   Screen,
   showToast,
@@ -53,10 +53,7 @@ function ApplicationEditor({ application, onSent, ...screenProps }) {
   return (
     <Screen
       footer={
-        <AccountFormActions
-          form={form}
-          label={t(`application.submit.${status}`)}
-        />
+        <FormActions form={form} label={t(`application.submit.${status}`)} />
       }
       {...screenProps}
     >

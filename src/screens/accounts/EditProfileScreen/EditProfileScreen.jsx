@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { ProfileFields } from "#blocks";
 import {
-  AccountFormActions,
   DiscardGuard,
+  FormActions,
   QueryView,
   Screen,
   showToast,
@@ -39,7 +39,7 @@ function ProfileEditor({ profile, outboxItemId, onSaved }) {
   return (
     <Screen
       title={t("editProfile.title")}
-      footer={<AccountFormActions form={form} label={t("actions.save")} />}
+      footer={<FormActions form={form} label={t("actions.save")} />}
     >
       <ProfileFields form={form} role={profile.role} />
       <DiscardGuard control={form.control} />

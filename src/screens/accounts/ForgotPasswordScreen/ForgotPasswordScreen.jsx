@@ -2,11 +2,11 @@ import MailCheck from "lucide-react-native/icons/mail-check";
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   AppText,
   Button,
   Card,
   EmailField,
+  FormActions,
   OutcomeCard,
   Screen,
 } from "#components";
@@ -45,7 +45,7 @@ export function ForgotPasswordScreen({ navigation }) {
             enterKeyHint="send"
             onSubmitEditing={form.submit}
           />
-          <AccountFormActions form={form} label={t("submit")} />
+          <FormActions form={form} label={t("submit")} />
         </Card>
       )}
     </Screen>

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { ApplicationFields } from "#blocks";
 import {
-  AccountFormActions,
   Card,
   DiscardGuard,
   EmailField,
+  FormActions,
   NewPasswordField,
   Screen,
   SectionHeader,
@@ -38,7 +38,7 @@ export function RegisterScreen() {
       width="narrow"
       title={t("register.title")}
       subtitle={t("register.subtitle")}
-      footer={<AccountFormActions form={form} label={t("register.submit")} />}
+      footer={<FormActions form={form} label={t("register.submit")} />}
     >
       <ApplicationFields form={form} />
       <SectionHeader title={t("register.credentials")} />

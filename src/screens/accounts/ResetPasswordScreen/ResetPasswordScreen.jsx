@@ -1,12 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { LinkOutcome } from "#blocks";
-import {
-  AccountFormActions,
-  Card,
-  NewPasswordField,
-  Screen,
-} from "#components";
+import { Card, FormActions, NewPasswordField, Screen } from "#components";
 import { useResetPasswordMutation, useValidatedForm } from "#hooks";
 import { getLinkState, passwordResetSchema } from "#utils";
 
@@ -29,7 +24,7 @@ export function ResetPasswordScreen({ route }) {
             control={form.control}
             onSubmitEditing={form.submit}
           />
-          <AccountFormActions form={form} label={t("submit")} />
+          <FormActions form={form} label={t("submit")} />
         </Card>
       ) : (
         <LinkOutcome keyPrefix="resetPassword" linkState={linkState} />

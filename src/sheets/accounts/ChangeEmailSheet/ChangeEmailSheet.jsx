@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   CurrentPasswordField,
   EmailField,
+  FormActions,
   Sheet,
   showToast,
 } from "#components";
@@ -35,9 +35,7 @@ export function ChangeEmailSheet({ onClose }) {
       description={t("changeEmail.description", { email: user.email })}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <AccountFormActions form={form} label={t("forgotPassword.submit")} />
-      }
+      footer={<FormActions form={form} label={t("forgotPassword.submit")} />}
     >
       <EmailField
         control={form.control}

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   CurrentPasswordField,
+  FormActions,
   NewPasswordField,
   Sheet,
   showToast,
@@ -29,9 +29,7 @@ export function ChangePasswordSheet({ onClose }) {
       description={t("changePassword.description")}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <AccountFormActions form={form} label={t("resetPassword.submit")} />
-      }
+      footer={<FormActions form={form} label={t("resetPassword.submit")} />}
     >
       <CurrentPasswordField
         control={form.control}

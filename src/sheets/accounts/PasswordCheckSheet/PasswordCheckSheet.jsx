@@ -1,4 +1,4 @@
-import { AccountFormActions, CurrentPasswordField, Sheet } from "#components";
+import { CurrentPasswordField, FormActions, Sheet } from "#components";
 import { useValidatedForm } from "#hooks";
 import { passwordCheckSchema } from "#utils";
 
@@ -23,7 +23,7 @@ export function PasswordCheckSheet({
     <Sheet
       onClose={onClose}
       footer={
-        <AccountFormActions
+        <FormActions
           form={form}
           variant={isDestructive ? "danger" : "primary"}
           label={confirmLabel}

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  AccountFormActions,
   AuthenticatorCodeField,
   Button,
+  FormActions,
   Sheet,
   TextField,
 } from "#components";
@@ -40,7 +40,7 @@ export function SignInCodeSheet({ credentials, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <AccountFormActions form={form} label={t("continue")} />
+          <FormActions form={form} label={t("continue")} />
           <Button
             variant="text"
             label={t(`signInCode.${method}.switchMethod`)}

@@ -2,7 +2,7 @@ import { Button } from "../../buttons/Button";
 import { ErrorBanner } from "../../feedback/ErrorBanner";
 
 /** The submit button of a `useValidatedForm` form, under its error. */
-export function AccountFormActions({ form, ...buttonProps }) {
+export function FormActions({ form, ...buttonProps }) {
   return (
     <>
       <ErrorBanner error={form.submitError} />

@@ -1,1 +1,0 @@
-export { AccountFormActions } from "./AccountFormActions";
