@@ -4,7 +4,6 @@ export * from "./assessments";
 export * from "./claims";
 export * from "./diary";
 export * from "./forms";
-export * from "./messages";
 export * from "./requests";
 export * from "./search";
 export * from "./shell";
