@@ -81,3 +81,16 @@ test("navigation", async ({ openApp }) => {
   await page.getByText("Data sources").waitFor();
   await captureScreen(page, "shell/about");
 });
+
+test("launch", async ({ openApp }) => {
+  const { amhp } = await createTeam();
+  const page = await openApp(amhp, "about:blank");
+  await captureQueryStates(page, "shell/launch", {
+    path: "/profile",
+    apiPath: "/me",
+  });
+
+  await page.getByRole("heading", { name: "Profile", level: 1 }).waitFor();
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await captureScreen(page, "shell/sign-out");
+});

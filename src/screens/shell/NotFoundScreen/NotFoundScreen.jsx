@@ -13,7 +13,6 @@ export function NotFoundScreen({ navigation }) {
         description={t("notFound.description")}
       >
         <Button
-          variant="tonal"
           label={t("notFound.goHome")}
           onPress={() => navigation.popToTop()}
         />
