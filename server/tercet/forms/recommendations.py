@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from tercet.core.london_time import get_london_date
 from tercet.core.transaction import Transaction
-from tercet.forms.comparison import is_same_text, remove_spacing, remove_title
+from tercet.forms.comparison import is_blank, is_same_text, remove_spacing, remove_title
 from tercet.forms.encryption import decrypt_fields
 from tercet.forms.fields import (
     RECOMMENDING_DOCTOR_COUNT,
@@ -52,7 +52,7 @@ class Recommendation(PaperRecommendation):
     def is_by_same_doctor(self, other: "Recommendation") -> bool:
         if self.user_id and other.user_id:
             return self.user_id == other.user_id
-        if self.gmc_number and other.gmc_number:
+        if not (is_blank(self.gmc_number) or is_blank(other.gmc_number)):
             return remove_spacing(self.gmc_number) == remove_spacing(other.gmc_number)
         return bool(self.doctor_name) and is_same_text(
             self.display_name, other.display_name

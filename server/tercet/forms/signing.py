@@ -16,9 +16,9 @@ from tercet.forms.actions import (
     require_assessment_not_cancelled,
 )
 from tercet.forms.announcements import announce_change
-from tercet.forms.checks.completeness import is_blank
 from tercet.forms.checks.results import CheckStatus
 from tercet.forms.checks.runner import run_checks
+from tercet.forms.comparison import is_blank
 from tercet.forms.content import calculate_content_hash, get_effective_wording
 from tercet.forms.context import FormContext, audit_form_action, load_form_for_update
 from tercet.forms.creation import require_original_not_superseded

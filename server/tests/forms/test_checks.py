@@ -49,6 +49,7 @@ async def test_each_template_runs_its_own_checks(team, role, code, expected):
     ("code", "fields", "expected"),
     [
         ("A4", {"patientName": " - "}, ["patientName"]),
+        ("A4", {"patientAddress": "TBC"}, ["patientAddress"]),
         ("A4", {"grounds": []}, ["grounds"]),
         ("A4", {"grounds": ["health", "safety"]}, ["reasons.safety"]),
         ("A8", {"treatmentHospitals": [" "]}, ["treatmentHospitals"]),
@@ -169,6 +170,7 @@ async def test_recommendations_required_refuses_a_third_doctor(team):
         ("Dr. priya nair", "", "failed"),
         ("P Nair", "012 3456", "failed"),
         ("Priya Nair", "7654321", "passed"),
+        ("Priya Nair", "-", "failed"),
     ],
 )
 async def test_paper_recommendation_must_be_from_another_doctor(
@@ -186,7 +188,8 @@ async def test_paper_recommendation_must_be_from_another_doctor(
 
 
 @pytest.mark.parametrize(
-    ("reason", "expected"), [("", "failed"), ("Her GP was not on call.", "passed")]
+    ("reason", "expected"),
+    [("", "failed"), ("N/A", "failed"), ("Her GP was not on call.", "passed")],
 )
 async def test_previous_acquaintance_needs_a_reason_without_it(team, reason, expected):
     await team.sign_recommendations(examination={"hasPreviousAcquaintance": False})

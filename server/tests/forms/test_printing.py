@@ -106,6 +106,15 @@ async def test_long_reasons_run_on_to_numbered_pages(team):
         assert f"Page {number} of {len(pages)}" in page
 
 
+async def test_short_answer_taller_than_a_page_is_not_clipped(team):
+    lines = [f"R{index};" for index in range(90)]
+    form = await team.doctor.share_recommendation(
+        reasons={"disorder": "\n".join(lines)}
+    )
+
+    assert find_missing_paragraphs(await team.doctor.read_pdf_pages(form), lines) == []
+
+
 def test_pdf_prints_accents_without_system_fonts(tmp_path):
     font_config = tmp_path / "fonts.conf"
     font_config.write_text("<fontconfig></fontconfig>")
@@ -258,7 +267,13 @@ async def test_application_strikes_out_the_unchosen_phrase(
 
 @pytest.mark.parametrize(
     ("authority", "expected_index"),
-    [("", 9), ("RIVERSIDE borough council", 9), ("Northmoor Council", 8)],
+    [
+        ("", 9),
+        ("n/a", 9),
+        ("Same as above", 9),
+        ("RIVERSIDE borough council", 9),
+        ("Northmoor Council", 8),
+    ],
 )
 async def test_application_strikes_out_one_approving_authority(
     team, authority, expected_index

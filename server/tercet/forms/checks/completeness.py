@@ -10,7 +10,7 @@ from typing import Any
 from email_validator import EmailNotValidError, validate_email
 
 from tercet.forms.checks.results import CheckInput, CheckStatus, Finding, Findings
-from tercet.forms.comparison import remove_spacing
+from tercet.forms.comparison import is_blank, remove_spacing
 from tercet.forms.templates.questions import Question, QuestionCondition, QuestionKind
 
 GMC_NUMBER_PATTERN = re.compile(r"[0-9]{7}")
@@ -28,14 +28,6 @@ def is_condition_met(condition: QuestionCondition, answers: Answers) -> bool:
     return any(value in condition.values for value in values)
 
 
-def is_blank(answer: object) -> bool:
-    if isinstance(answer, str):
-        return not any(character.isalnum() for character in answer)
-    if isinstance(answer, list):
-        return all(map(is_blank, answer))
-    return answer is None
-
-
 def is_email_address(text: str) -> bool:
     try:
         validate_email(text, check_deliverability=False)
@@ -46,7 +38,8 @@ def is_email_address(text: str) -> bool:
 
 def describe_answer_error(question: Question, answer: Any, today: date) -> str | None:
     if is_blank(answer):
-        return "This needs an answer." if question.is_required else None
+        message = "This needs a full answer." if answer else "This needs an answer."
+        return message if question.is_required else None
     match question.kind:
         case QuestionKind.DATE if date.fromisoformat(answer) > today:
             return "This date is in the future."

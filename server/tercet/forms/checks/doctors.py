@@ -1,6 +1,5 @@
 """The checks on the two recommending doctors."""
 
-from tercet.forms.checks.completeness import is_blank
 from tercet.forms.checks.results import (
     CheckFix,
     CheckInput,
@@ -11,6 +10,7 @@ from tercet.forms.checks.results import (
     format_day_count,
     join_doctor_names,
 )
+from tercet.forms.comparison import is_blank
 from tercet.forms.fields import RECOMMENDING_DOCTOR_COUNT
 from tercet.forms.recommendations import (
     CITATIONS_PATH,

@@ -1,6 +1,6 @@
 """The clauses of forms A2 and A6, in paragraph order."""
 
-from tercet.forms.comparison import is_same_text
+from tercet.forms.comparison import is_blank, is_same_text
 from tercet.forms.templates.clauses import (
     CONTINUATION_CLAUSE,
     IMPRINT_CLAUSES,
@@ -19,11 +19,14 @@ from tercet.forms.templates.relative_clauses import (
     A6_RELATIVE_CLAUSES,
 )
 
+SAME_AUTHORITY_ANSWERS = ("same", "the same", "as above", "same as above")
+
 
 def has_single_authority(context: PrintContext) -> bool:
-    return any(
-        is_same_text(context.fields.approving_authority, value)
-        for value in ("", context.fields.acting_authority)
+    approving_authority = context.fields.approving_authority
+    return is_blank(approving_authority) or any(
+        is_same_text(approving_authority, answer)
+        for answer in (context.fields.acting_authority, *SAME_AUTHORITY_ANSWERS)
     )
 
 
