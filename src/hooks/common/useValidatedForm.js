@@ -14,7 +14,7 @@ const JOI_OPTIONS = {
  * `isSubmitting` and `submitError`.
  *
  * If `onSubmit` rejects with an ApiError, its field errors appear beside their
- * fields; any other error becomes `submitError`.
+ * inputs; any other error becomes `submitError`.
  *
  * @param {object} options The remaining options go to useForm.
  * @param {import("joi").Schema} options.schema
@@ -50,7 +50,11 @@ export function useValidatedForm({
         { shouldFocus: index === 0 }
       );
     });
-    if (fieldErrors.length === 0) {
+    // An error has a ref only if an input is bound to its field.
+    const isShown = fieldErrors.some(
+      ({ name }) => form.getFieldState(name).error?.ref
+    );
+    if (!isShown) {
       // A root error marks the submission as unsuccessful.
       form.setError("root", { type: "server" });
       setSubmitError(error);

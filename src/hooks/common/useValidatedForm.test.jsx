@@ -10,7 +10,11 @@ import { useValidatedForm } from "./useValidatedForm";
 const schema = Joi.object({ phone: fieldSchemas.phone });
 
 function PhoneForm({ phone, onSubmit }) {
-  const form = useValidatedForm({ schema, defaultValues: { phone }, onSubmit });
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { phone, postcode: "ZZ9 9ZZ" },
+    onSubmit,
+  });
   return (
     <>
       <TextField control={form.control} name="phone" label="Phone" />
@@ -41,6 +45,14 @@ test("shows a server's field error beside its field", async () => {
   await submitPhone("07700900123", { code: "validation_failed", fieldErrors });
 
   expect(screen.getByRole("alert")).toHaveTextContent(/without an extension/);
+});
+
+test("shows a server's error for a value that has no input", async () => {
+  const fieldErrors = [{ field: "postcode", code: "unknown_postcode" }];
+
+  await submitPhone("07700900123", { code: "unknown_postcode", fieldErrors });
+
+  expect(screen.getByText(/postcode/)).toBeOnTheScreen();
 });
 
 test("keeps the input when the request times out", async () => {
