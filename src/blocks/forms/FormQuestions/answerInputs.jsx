@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  AppText,
   Chip,
   ChipGroup,
   Column,
@@ -11,13 +10,7 @@ import {
   OptionList,
   Row,
 } from "#components";
-import {
-  addDays,
-  fieldSchemas,
-  formatDay,
-  formatLongDate,
-  toDateString,
-} from "#utils";
+import { addDays, fieldSchemas, formatDay, toDateString } from "#utils";
 
 const TEXT_PROPS_BY_KIND = {
   line: { autoCapitalize: "words" },
@@ -89,12 +82,6 @@ export function PastDateInput({ context, value, onChange, ...inputProps }) {
             onPress={() => handleChange(date)}
           />
         ))}
-        {/* A browser may order the day and month as in the United States. */}
-        {Boolean(value) && (
-          <AppText variant="secondary" color="textMuted">
-            {formatLongDate(value)}
-          </AppText>
-        )}
       </Row>
     </Column>
   );

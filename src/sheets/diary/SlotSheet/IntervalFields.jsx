@@ -3,7 +3,13 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, DateField, Row, TimeField } from "#components";
+import {
+  Button,
+  ClockChangeNotice,
+  DateField,
+  Row,
+  TimeField,
+} from "#components";
 import { addDays, getIsoWeekday, isCompleteDate } from "#utils";
 
 export function IntervalFields({ form, isStartFixed }) {
@@ -37,23 +43,30 @@ export function IntervalFields({ form, isStartFixed }) {
 
   function renderBoundary(dateName, timeName, onDateChange) {
     return (
-      <Row align="flex-start">
-        <View style={styles.date}>
-          <DateField
+      <>
+        <Row align="flex-start">
+          <View style={styles.date}>
+            <DateField
+              control={control}
+              name={dateName}
+              label={t(`slot.${dateName}`)}
+              onChange={onDateChange}
+            />
+          </View>
+          <TimeField
+            isFlexible
             control={control}
-            name={dateName}
-            label={t(`slot.${dateName}`)}
-            onChange={onDateChange}
+            name={timeName}
+            label={t(`slot.${timeName}`)}
+            onChange={revalidateEnd}
           />
-        </View>
-        <TimeField
-          isFlexible
+        </Row>
+        <ClockChangeNotice
           control={control}
-          name={timeName}
-          label={t(`slot.${timeName}`)}
-          onChange={revalidateEnd}
+          dateName={dateName}
+          timeName={timeName}
         />
-      </Row>
+      </>
     );
   }
 
