@@ -9,11 +9,9 @@ import {
   test,
   VIEWPORTS,
 } from "./support";
+import { getButton } from "./support/accounts";
 
 const DESKTOP = { viewport: VIEWPORTS.desktop };
-
-const getButton = (page, name) =>
-  page.getByRole("button", { name, exact: true });
 
 test("an admin verifies a doctor by keyboard, and the checks are recorded", async ({
   openApp,

@@ -72,7 +72,7 @@ function ProtectedActionRow({ action, isDestructive, onConfirm, ...rowProps }) {
         <PasswordCheckSheet
           title={t("title")}
           description={t("description")}
-          confirmLabel={t("submit")}
+          submitLabel={t("submit")}
           isDestructive={isDestructive}
           onConfirm={onConfirm}
           onClose={sheet.close}

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../buttons/Button";
-import { ErrorBanner } from "../../feedback/ErrorBanner";
+import { FormActions } from "../../buttons/FormActions";
 import { Sheet } from "../Sheet";
 
 /** A Sheet that submits `form`, the result of useValidatedForm. */
@@ -17,15 +16,11 @@ export function ValidatedFormSheet({
     <Sheet
       hasUnsavedChanges={form.formState.isDirty}
       footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            variant={isDestructive ? "danger" : "primary"}
-            label={submitLabel ?? t("actions.save")}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <FormActions
+          form={form}
+          variant={isDestructive ? "danger" : "primary"}
+          label={submitLabel ?? t("actions.save")}
+        />
       }
       {...sheetProps}
     />

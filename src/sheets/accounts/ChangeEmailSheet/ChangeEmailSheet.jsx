@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import {
   CurrentPasswordField,
   EmailField,
-  FormActions,
-  Sheet,
   showToast,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useChangeEmailMutation,
@@ -30,12 +29,12 @@ export function ChangeEmailSheet({ onClose }) {
   });
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("changeEmail.title")}
       description={t("changeEmail.description", { email: user.email })}
-      hasUnsavedChanges={form.formState.isDirty}
+      submitLabel={t("forgotPassword.submit")}
       onClose={onClose}
-      footer={<FormActions form={form} label={t("forgotPassword.submit")} />}
     >
       <EmailField
         control={form.control}
@@ -46,6 +45,6 @@ export function ChangeEmailSheet({ onClose }) {
         control={form.control}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

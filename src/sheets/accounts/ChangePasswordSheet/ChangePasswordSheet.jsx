@@ -2,10 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import {
   CurrentPasswordField,
-  FormActions,
   NewPasswordField,
-  Sheet,
   showToast,
+  ValidatedFormSheet,
 } from "#components";
 import { useChangePasswordMutation, useValidatedForm } from "#hooks";
 import { getFocusNextProps, passwordChangeSchema } from "#utils";
@@ -24,12 +23,12 @@ export function ChangePasswordSheet({ onClose }) {
   });
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("changePassword.title")}
       description={t("changePassword.description")}
-      hasUnsavedChanges={form.formState.isDirty}
+      submitLabel={t("resetPassword.submit")}
       onClose={onClose}
-      footer={<FormActions form={form} label={t("resetPassword.submit")} />}
     >
       <CurrentPasswordField
         control={form.control}
@@ -37,6 +36,6 @@ export function ChangePasswordSheet({ onClose }) {
         {...getFocusNextProps(form, "newPassword")}
       />
       <NewPasswordField control={form.control} onSubmitEditing={form.submit} />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

@@ -1,15 +1,9 @@
-import { CurrentPasswordField, FormActions, Sheet } from "#components";
+import { CurrentPasswordField, ValidatedFormSheet } from "#components";
 import { useValidatedForm } from "#hooks";
 import { passwordCheckSchema } from "#utils";
 
 /** Asks for the password, and closes when `onConfirm({password})` resolves. */
-export function PasswordCheckSheet({
-  confirmLabel,
-  isDestructive,
-  onConfirm,
-  onClose,
-  ...sheetProps
-}) {
+export function PasswordCheckSheet({ onConfirm, onClose, ...sheetProps }) {
   const form = useValidatedForm({
     schema: passwordCheckSchema,
     defaultValues: { password: "" },
@@ -20,15 +14,10 @@ export function PasswordCheckSheet({
   });
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
+      hasUnsavedChanges={false}
       onClose={onClose}
-      footer={
-        <FormActions
-          form={form}
-          variant={isDestructive ? "danger" : "primary"}
-          label={confirmLabel}
-        />
-      }
       {...sheetProps}
     >
       <CurrentPasswordField
@@ -36,6 +25,6 @@ export function PasswordCheckSheet({
         control={form.control}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }
