@@ -11,9 +11,14 @@ from tercet.assessments.changes import (
     set_postcode,
     set_scheduled_time,
 )
+from tercet.assessments.editing import update_assessment
 from tercet.assessments.models import Assessment, AssessmentStatus
 from tercet.assessments.queries import get_assessment
-from tercet.assessments.schemas import AssessmentCreateRequest, AssessmentResponse
+from tercet.assessments.schemas import (
+    AssessmentCreateRequest,
+    AssessmentResponse,
+    AssessmentUpdateRequest,
+)
 from tercet.bookings.locking import LockedAssessment
 from tercet.core.errors import ConflictError, InvalidInputError
 from tercet.core.transaction import Transaction
@@ -23,6 +28,8 @@ from tercet.users.principal import Principal
 # Has no vowels, which could spell words, and no characters that look alike.
 REFERENCE_ALPHABET = "23456789CDFHJKMNPRTVWXY"
 REFERENCE_LENGTH = 6
+
+CORRECTABLE_FIELDS = {"postcode", "scheduled_at", "service_user_initials", "local_ref"}
 
 
 def generate_reference() -> str:
@@ -68,6 +75,27 @@ async def insert_assessment(
             return existing
 
 
+async def apply_retried_creation(
+    transaction: Transaction,
+    principal: Principal,
+    stored: Assessment,
+    body: AssessmentCreateRequest,
+) -> AssessmentResponse:
+    """Return `stored`. If it is still a draft, apply the corrections in `body`.
+
+    After a lost response the form is still open, and its values may have changed.
+    """
+    changes = {
+        name: value
+        for name, value in body.model_dump(include=CORRECTABLE_FIELDS).items()
+        if value != getattr(stored, name)
+    }
+    if changes and stored.status == AssessmentStatus.DRAFT:
+        update = AssessmentUpdateRequest(**changes)
+        return await update_assessment(transaction, principal, stored.id, update)
+    return await get_assessment(transaction, principal, stored.id)
+
+
 async def create_assessment(
     transaction: Transaction, principal: Principal, body: AssessmentCreateRequest
 ) -> AssessmentResponse:
@@ -96,7 +124,7 @@ async def create_assessment(
     if stored.amhp_id != principal.id:
         raise ConflictError("assessment_id_in_use", f"id {body.id} is already in use")
     if stored is not assessment:
-        return await get_assessment(transaction, principal, stored.id)
+        return await apply_retried_creation(transaction, principal, stored, body)
     locked = LockedAssessment(assessment, bookings=[], doctors={})
     return await record_assessment_change(
         transaction, principal, locked, "assessment.created"

@@ -138,13 +138,29 @@ async def prepare_available_now(
     return interval
 
 
+async def fetch_created_slots(
+    transaction: Transaction, doctor_id: UUID, first_id: UUID
+) -> list[AvailabilitySlot]:
+    """Return the doctor's slot `first_id` and the rest of its series, if it exists."""
+    slot = await transaction.session.get(AvailabilitySlot, first_id)
+    if slot is None or slot.doctor_id != doctor_id:
+        return []
+    return await fetch_slots_in_scope(transaction, slot, SlotScope.THIS_AND_LATER)
+
+
 async def create_slots(
     transaction: Transaction, doctor: Principal, request: SlotCreateRequest
 ) -> Page[SlotResponse]:
+    """Create a slot or a series. A repeated id returns the slots that it created."""
     template = Interval(request.start, request.end)
     require_valid_duration(template)
     location = await resolve_postcode(transaction, request.postcode)
     await lock_diary(transaction, doctor.id)
+    first_id = next(iter(request.occurrence_ids), request.id)
+    if first_id and (
+        slots := await fetch_created_slots(transaction, doctor.id, first_id)
+    ):
+        return Page(items=[SlotResponse.model_validate(slot) for slot in slots])
     if request.is_available_now:
         intervals = [await prepare_available_now(transaction, doctor.id, request)]
     else:

@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tercet.claims.access import build_claim_scope, lock_claim
@@ -26,15 +26,9 @@ MAX_ATTACHMENT_COUNT = 10
 conversion_executor = ThreadPoolExecutor(1, "receipt-conversion")
 
 
-async def require_attachment_capacity(transaction: Transaction, claim: Claim) -> None:
-    result = await transaction.session.execute(
-        select(func.count()).where(ClaimAttachment.claim_id == claim.id)
-    )
-    if result.scalar_one() >= MAX_ATTACHMENT_COUNT:
-        raise ConflictError(
-            "too_many_attachments",
-            f"a claim must have at most {MAX_ATTACHMENT_COUNT} attachments",
-        )
+async def fetch_attachment_ids(transaction: Transaction, claim_id: UUID) -> set[UUID]:
+    statement = select(ClaimAttachment.id).where(ClaimAttachment.claim_id == claim_id)
+    return set(await transaction.session.scalars(statement))
 
 
 async def add_attachment(
@@ -46,7 +40,11 @@ async def add_attachment(
     file_name: str,
     content: bytes,
 ) -> ClaimDetail:
+    """Store a receipt. A repeated `attachment_id` returns the claim unchanged."""
     claim = await lock_claim(transaction, doctor, claim_id)
+    existing_ids = await fetch_attachment_ids(transaction, claim.id)
+    if attachment_id in existing_ids:
+        return await get_claim(transaction, doctor, claim.id)
     require_editable(claim)
     if len(content) > MAX_FILE_SIZE_BYTES:
         raise PayloadTooLargeError(
@@ -54,7 +52,11 @@ async def add_attachment(
             f"file must have at most {MAX_FILE_SIZE_BYTES} bytes, got {len(content)}",
             field="file",
         )
-    await require_attachment_capacity(transaction, claim)
+    if len(existing_ids) >= MAX_ATTACHMENT_COUNT:
+        raise ConflictError(
+            "too_many_attachments",
+            f"a claim must have at most {MAX_ATTACHMENT_COUNT} attachments",
+        )
     receipt = await asyncio.get_running_loop().run_in_executor(
         conversion_executor, convert_receipt, file_name, content
     )

@@ -73,6 +73,7 @@ async def refresh_claim(
 async def create_claim(
     transaction: Transaction, doctor: Principal, body: ClaimCreate
 ) -> ClaimDetail:
+    """Create a draft. A repeated `body.id` returns the claim that has it."""
     claim = Claim(
         **body.model_dump(),
         doctor_id=doctor.id,
@@ -80,10 +81,17 @@ async def create_claim(
         created_at=transaction.now,
     )
     await refresh_claim(transaction, doctor, claim)
-    transaction.session.add(claim)
     try:
-        await transaction.session.flush()
+        async with transaction.session.begin_nested():
+            transaction.session.add(claim)
     except IntegrityError as error:
+        existing_id = await transaction.session.scalar(
+            select(Claim.id).filter_by(
+                doctor_id=doctor.id, assessment_id=body.assessment_id
+            )
+        )
+        if existing_id == body.id:
+            return await get_claim(transaction, doctor, body.id)
         raise ConflictError(
             "claim_already_exists",
             f"a claim with id {body.id} or assessmentId {body.assessment_id} exists",

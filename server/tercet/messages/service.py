@@ -4,7 +4,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tercet.audit.service import record_audit_entry
@@ -84,6 +84,40 @@ async def allocate_sequence(
     return result.one()
 
 
+async def release_sequence(transaction: Transaction, conversation_id: UUID) -> None:
+    """Undo `allocate_sequence`, because unread counts rely on a gapless sequence."""
+    await transaction.session.execute(
+        update(Conversation)
+        .where(Conversation.id == conversation_id)
+        .values(last_sequence=Conversation.last_sequence - 1)
+    )
+
+
+async def get_sent_message(
+    transaction: Transaction,
+    conversation_id: UUID,
+    sender_id: UUID,
+    request: MessageCreateRequest,
+) -> MessageResponse:
+    """Return the message that an earlier attempt at `request` stored."""
+    result = await transaction.session.execute(
+        select(*MESSAGE_COLUMNS)
+        .join(User, User.id == Message.sender_id)
+        .where(
+            Message.id == request.id,
+            Message.conversation_id == conversation_id,
+            Message.sender_id == sender_id,
+        )
+    )
+    row = result.one_or_none()
+    message = convert_message_row(transaction, row) if row else None
+    if message is None or message.text != request.text:
+        raise ConflictError(
+            "duplicate_message_id", f"id {request.id} belongs to another message"
+        )
+    return message
+
+
 def announce_message(
     transaction: Transaction, access: ConversationAccess, conversation_id: UUID
 ) -> None:
@@ -128,9 +162,8 @@ async def send_message(
         .returning(Message.id)
     )
     if message_id is None:
-        raise ConflictError(
-            "duplicate_message_id", f"id {request.id} is already in use"
-        )
+        await release_sequence(transaction, conversation_id)
+        return await get_sent_message(transaction, conversation_id, sender.id, request)
     await advance_read_marker(transaction, conversation_id, sender.id, sequence)
     record_audit_entry(
         transaction,

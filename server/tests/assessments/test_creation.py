@@ -5,9 +5,7 @@ import pytest
 from sqlalchemy import func, select
 
 from tercet.assessments import creation
-from tercet.assessments.models import (
-    Assessment,
-)
+from tercet.assessments.models import Assessment
 from tercet.users.models import Membership
 from tests.assessments.helpers import (
     build_assessment_body,
@@ -15,10 +13,7 @@ from tests.assessments.helpers import (
     get_problem,
 )
 from tests.factories.rows import save_row
-from tests.factories.users import (
-    create_amhp,
-    create_organisation,
-)
+from tests.factories.users import create_amhp, create_organisation
 
 
 async def test_create_returns_a_draft_with_defaults(amhp_client, organisation):
@@ -98,6 +93,26 @@ async def test_concurrent_creates_with_one_id_store_one_assessment(
 
     assert [response.status_code for response in responses] == [201] * 3
     assert await session.scalar(select(func.count(Assessment.id))) == 1
+
+
+async def test_retried_create_changes_nothing(amhp_client):
+    body = build_assessment_body(id=str(uuid4()), meetingDetails="Ward 3")
+    first_response = await amhp_client.post("/assessments", json=body)
+
+    response = await amhp_client.post("/assessments", json=body)
+
+    assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+async def test_retried_create_applies_a_correction(amhp_client):
+    body = build_assessment_body(id=str(uuid4()), localRef="LAM-2041")
+    await amhp_client.post("/assessments", json=body)
+
+    response = await amhp_client.post(
+        "/assessments", json=body | {"localRef": "LAM-20417"}
+    )
+
+    assert response.json()["localRef"] == "LAM-20417"
 
 
 async def test_create_refuses_the_id_of_another_amhps_assessment(

@@ -62,6 +62,16 @@ async def test_series_takes_the_client_ids_in_start_order(post_slot, list_slot_v
     assert await list_slot_values("id") == occurrence_ids
 
 
+@pytest.mark.parametrize("occurrence_count", [1, 3])
+async def test_retried_create_returns_the_first_slots(post_slot, occurrence_count):
+    fields = {"id": str(uuid4()), "occurrenceCount": occurrence_count}
+    first_response = await post_slot(**fields)
+
+    response = await post_slot(**fields)
+
+    assert (response.status_code, response.json()) == (201, first_response.json())
+
+
 async def test_id_of_another_doctors_slot_is_a_conflict(session, post_slot):
     slot = await create_slot(session, await create_doctor(session))
 

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from tercet.audit.models import AuditEntry
 from tercet.claims.attachments import MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES
+from tercet.claims.models import ClaimStatus
 from tercet.claims.receipt_files import convert_receipt
 from tests.factories.users import create_admin, create_doctor
 
@@ -30,9 +31,9 @@ def list_stored_files(settings):
 
 @pytest.fixture
 def upload_file(doctor_client, draft):
-    async def upload(content=PDF_CONTENT, file_name="parking.pdf", **data):
+    async def upload(content=PDF_CONTENT, file_name="parking.pdf", claim=draft, **data):
         return await doctor_client.post(
-            f"/claims/{draft.id}/attachments",
+            f"/claims/{claim.id}/attachments",
             files={"file": (file_name, content)},
             data=data,
         )
@@ -140,9 +141,21 @@ async def test_eleventh_file_is_refused(upload_file):
     assert response.json()["code"] == "too_many_attachments"
 
 
-async def test_used_attachment_id_stores_no_second_file(upload_file, settings):
+async def test_retried_upload_succeeds_and_stores_no_second_file(upload_file, settings):
     attachment_id = str(uuid4())
     await upload_file(id=attachment_id)
+
+    response = await upload_file(id=attachment_id)
+
+    assert [item["id"] for item in response.json()["attachments"]] == [attachment_id]
+    assert len(list_stored_files(settings)) == 1
+
+
+async def test_id_of_another_claims_attachment_is_refused(
+    upload_file, add_claim, settings
+):
+    attachment_id = str(uuid4())
+    await upload_file(id=attachment_id, claim=await add_claim(ClaimStatus.DRAFT))
 
     response = await upload_file(id=attachment_id)
 

@@ -122,13 +122,29 @@ async def test_concurrent_creates_make_one_claim(post_claim):
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
-async def test_retried_create_returns_first_response(post_claim):
-    request = {"id": str(uuid4()), "headers": {"Idempotency-Key": "create-1"}}
+@pytest.mark.parametrize("headers", [{"Idempotency-Key": "create-1"}, {}])
+async def test_retried_create_returns_first_response(post_claim, headers):
+    request = {"id": str(uuid4()), "headers": headers}
     first_response = await post_claim(**request)
 
     response = await post_claim(**request)
 
     assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+async def test_concurrent_creates_with_one_id_all_succeed(session, post_claim):
+    claim_id = str(uuid4())
+
+    responses = await asyncio.gather(*(post_claim(id=claim_id) for _ in range(3)))
+
+    assert [response.status_code for response in responses] == [201] * 3
+    assert list(await session.scalars(select(AuditEntry.action))) == ["claim.created"]
+
+
+async def test_create_refuses_the_id_of_another_claim(post_claim, draft):
+    response = await post_claim(id=str(draft.id))
+
+    assert response.json()["code"] == "claim_already_exists"
 
 
 async def test_draft_audit_entries_are_hidden_from_admins(session, post_claim):

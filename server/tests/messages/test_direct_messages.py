@@ -87,13 +87,23 @@ async def test_invalid_text_is_refused(send_message, amhp, doctor, text):
     assert response.json()["errors"][0]["field"] == "text"
 
 
-async def test_reused_id_adds_no_message(send_message, get_unread_count, amhp, doctor):
+async def test_retried_message_is_delivered_once(
+    send_message, get_unread_count, amhp, doctor
+):
     message = (await send_message(amhp, doctor)).json()
 
     response = await send_message(amhp, doctor, id=message["id"])
 
-    assert response.status_code == 409
+    assert (response.status_code, response.json()) == (201, message)
     assert await get_unread_count(doctor) == 1
+
+
+async def test_id_of_another_message_is_a_conflict(send_message, amhp, doctor):
+    message = (await send_message(amhp, doctor)).json()
+
+    response = await send_message(amhp, doctor, "Running late", id=message["id"])
+
+    assert response.json()["code"] == "duplicate_message_id"
 
 
 async def test_concurrent_first_messages_share_one_conversation(
