@@ -1,5 +1,5 @@
 export * from "./useClaim";
-export { useDeleteClaimMutation } from "./useClaimDrafts";
+export { useDeleteClaim } from "./useClaimDrafts";
 export * from "./useClaimForm";
 export * from "./useClaimInbox";
 export {

@@ -55,22 +55,36 @@ export function useSaveClaimMutation(claim) {
   );
 }
 
-export function useDeleteClaimMutation(claim) {
-  return useOutboxMutation(() =>
+/** Returns a function that deletes the draft `claim`. */
+export function useDeleteClaim(claim) {
+  const items = useOutboxItems({ recordId: claim.id });
+  const discardMutation = useDiscardOutboxItemMutation();
+  const deleteMutation = useOutboxMutation(() =>
     createClaimWrite(claim, "deleteClaim", {
       operation: "delete",
       request: claimRequests.deleteClaim(claim.id),
       editRoute: undefined,
     })
   );
+
+  return async () => {
+    // A failed write would hold back the deletion.
+    const failedItem = items.find(({ status }) => status === "failed");
+    if (failedItem) {
+      // Latest first, so that no write behind the failed one is sent.
+      for (const { id } of [...items].reverse()) {
+        await discardMutation.mutateAsync(id);
+      }
+    }
+    if (failedItem?.operation !== "create") await deleteMutation.mutateAsync();
+  };
 }
 
 function useAddReceiptMutation(claim) {
   const { storedFiles } = useServices();
 
-  return useOutboxMutation(async (pickedFile) => {
-    await storedFiles.saveFile(pickedFile);
-    const { uri, pixelCount, ...file } = pickedFile;
+  return useOutboxMutation(async ({ uri, pixelCount, ...descriptor }) => {
+    const file = await storedFiles.saveFile(descriptor, uri);
     return createClaimWrite(claim, "addReceipt", {
       subtitle: joinDetails(formatClaimTitle(claim), file.fileName),
       request: claimRequests.addReceipt(claim.id, file),

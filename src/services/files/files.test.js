@@ -115,25 +115,22 @@ describe("storedFiles", () => {
     await source.write("receipt");
     const file = {
       id,
-      uri: source.uri,
       fileName: "taxi.pdf",
       mediaType: "application/pdf",
     };
-    await storedFiles.saveFile(file);
-    return file;
+    return { source, file: await storedFiles.saveFile(file, source.uri) };
   }
 
-  test("moves a picked file out of the cache, which the system may clear", async () => {
-    const file = await storePickedFile("moved");
+  test("replaces a picked file with an encrypted copy outside the cache", async () => {
+    const { source } = await storePickedFile("encrypted");
 
-    const uri = await storedFiles.getUri(file);
-    expect(uri).toContain(Paths.document.uri);
-    expect(await new File(uri).text()).toBe("receipt");
-    expect(new File(file.uri).exists).toBe(false);
+    const copy = new File(Paths.document, "uploads", "encrypted");
+    expect(await copy.text()).not.toContain("receipt");
+    expect(source.exists).toBe(false);
   });
 
-  test("builds a multipart body with the file's id, name and type", async () => {
-    const file = await storePickedFile("sent");
+  test("builds a multipart body with the file's id, content, name and type", async () => {
+    const { file } = await storePickedFile("sent");
     const append = jest.spyOn(FormData.prototype, "append");
 
     await storedFiles.createFormData(file);
@@ -143,7 +140,7 @@ describe("storedFiles", () => {
       [
         "file",
         {
-          uri: await storedFiles.getUri(file),
+          uri: `data:application/pdf;base64,${btoa("receipt")}`,
           name: "taxi.pdf",
           type: "application/pdf",
         },
@@ -152,10 +149,10 @@ describe("storedFiles", () => {
   });
 
   test("cannot send a deleted file", async () => {
-    const file = await storePickedFile("deleted");
+    const { file } = await storePickedFile("deleted");
 
     await storedFiles.deleteFile(file);
 
-    await expect(storedFiles.createFormData(file)).rejects.toThrow("not found");
+    await expect(storedFiles.createFormData(file)).rejects.toThrow(/not exist/);
   });
 });

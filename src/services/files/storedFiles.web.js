@@ -12,9 +12,10 @@ async function getBlob({ id }) {
 
 /** The files that wait in the outbox, as blobs in IndexedDB. */
 export const storedFiles = {
-  async saveFile(file) {
-    const response = await fetch(file.uri);
+  async saveFile(file, sourceUri) {
+    const response = await fetch(sourceUri);
     await set(file.id, await response.blob(), store);
+    return file;
   },
 
   async getUri(file) {

@@ -2,18 +2,18 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet, IconButton, showToast } from "#components";
-import { useDeleteClaimMutation, useDisclosure } from "#hooks";
+import { useDeleteClaim, useDisclosure } from "#hooks";
 import { getErrorMessage } from "#utils";
 
 export function DeleteDraftButton({ claim, onDelete }) {
   const { t } = useTranslation("claims");
   const sheet = useDisclosure();
-  const mutation = useDeleteClaimMutation(claim);
+  const deleteClaim = useDeleteClaim(claim);
 
   // A queued deletion hides the draft at once, so its screen closes first.
   function deleteDraft() {
     onDelete();
-    mutation.mutateAsync().then(
+    deleteClaim().then(
       () => showToast(t("deleteDraft.done")),
       (error) => showToast(getErrorMessage(error), "danger")
     );

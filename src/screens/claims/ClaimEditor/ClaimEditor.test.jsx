@@ -118,15 +118,42 @@ test("drafts a claim after an offline start, without an earlier visit to Claims"
   ).toHaveTextContent(/£205.40/);
 });
 
-test("replaces a draft that was refused on sync with its correction", async () => {
-  const server = await renderNewClaim();
+async function saveOfflineAndRefuse(server, operationId) {
   await setIsOffline(true);
   await pressButton("Review claim");
   await pressButton("Close");
-  server.setError("createClaim", { status: 422, code: "unknown_fee_type" });
+  server.setError(operationId, { status: 422, code: "unknown_fee_type" });
   await setIsOffline(false);
   await screen.findByText(/no longer has that fee type/);
-  server.resetResponse("createClaim");
+  server.resetResponse(operationId);
+}
+
+test("deletes a draft that was refused on sync", async () => {
+  const server = await renderNewClaim();
+  await saveOfflineAndRefuse(server, "createClaim");
+  await pressButton("Delete draft");
+
+  await userEvent.press(screen.getByText("Delete draft"));
+
+  await screen.findByText("Draft deleted");
+  expect(await createUserStorage(server.user.id).getItem("outbox")).toBe("[]");
+  expect(server.getCalls("deleteClaim")).toEqual([]);
+});
+
+test("deletes a synced draft whose edit was refused", async () => {
+  const { server } = await renderExistingClaim();
+  await screen.findByLabelText("Miles");
+  await saveOfflineAndRefuse(server, "updateClaim");
+  await pressButton("Delete draft");
+
+  await userEvent.press(screen.getByText("Delete draft"));
+
+  await waitFor(() => expect(server.getCalls("deleteClaim")).toHaveLength(1));
+});
+
+test("replaces a draft that was refused on sync with its correction", async () => {
+  const server = await renderNewClaim();
+  await saveOfflineAndRefuse(server, "createClaim");
 
   await userEvent.press(screen.getByRole("radio", { name: /Out of hours/ }));
   await pressButton("Review claim");
