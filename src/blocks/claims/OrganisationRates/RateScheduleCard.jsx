@@ -22,6 +22,14 @@ export function RateScheduleCard({ rates, period }) {
   const deleteSheet = useDisclosure();
   const deleteMutation = useDeleteFutureRatesMutation();
   const date = formatLongDate(rates.effectiveFrom);
+  const deleteRates = () => deleteMutation.mutateAsync(rates.effectiveFrom);
+
+  // The server keys a schedule by its date, so a new date leaves the old one behind.
+  async function handleSaved(effectiveFrom) {
+    if (period === "scheduled" && effectiveFrom !== rates.effectiveFrom) {
+      await deleteRates();
+    }
+  }
 
   return (
     <Card>
@@ -73,14 +81,18 @@ export function RateScheduleCard({ rates, period }) {
         </Row>
       )}
       {editSheet.isOpen && (
-        <RatesSheet rates={rates} onClose={editSheet.close} />
+        <RatesSheet
+          rates={rates}
+          onSaved={handleSaved}
+          onClose={editSheet.close}
+        />
       )}
       <ConfirmSheet
         isDestructive
         title={t("rates.deleteTitle")}
         description={t("rates.deleteDescription", { date })}
         confirmLabel={t("rates.deleteConfirm")}
-        onConfirm={() => deleteMutation.mutateAsync(rates.effectiveFrom)}
+        onConfirm={deleteRates}
         {...deleteSheet.sheetProps}
       />
     </Card>

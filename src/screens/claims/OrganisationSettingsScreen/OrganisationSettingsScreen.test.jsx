@@ -1,4 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
 
 import { createTestServer, pressButton, renderScreen } from "#testing";
 
@@ -92,6 +97,29 @@ test("lists current, scheduled and earlier rates in that order", async () => {
   expect(
     screen.getAllByText(/^From/).map(({ children }) => children[0])
   ).toEqual(["From 1 April 2025", "From 1 April 2099", "From 1 April 2024"]);
+});
+
+test("moves scheduled rates to their new date", async () => {
+  const server = await renderSettings({
+    rateSchedules: [{ ...RATES, effectiveFrom: "2099-04-01" }, RATES],
+  });
+  server.setResponse("deleteFutureRates", {});
+  await pressButton("Edit");
+  const [picker] = screen.container.queryAll(
+    ({ type }) => type === "DatePicker"
+  );
+  await fireEvent(picker, "confirm", new Date(2099, 4, 1, 12));
+
+  await pressButton("Save rates");
+
+  await waitFor(() =>
+    expect(server.getCalls("deleteFutureRates")).toMatchObject([
+      { params: { effective_from: "2099-04-01" } },
+    ])
+  );
+  expect(server.getCalls("updateOrganisation")).toMatchObject([
+    { body: { effectiveFrom: "2099-05-01" } },
+  ]);
 });
 
 test("asks a payer without rates to set them", async () => {

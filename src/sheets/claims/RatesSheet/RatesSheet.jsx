@@ -25,7 +25,7 @@ function getDefaultValues(rates, firstFeeType) {
 }
 
 /** Sets a payer's fees and mileage rate from a date, starting from `rates`. */
-export function RatesSheet({ rates, onClose }) {
+export function RatesSheet({ rates, onSaved, onClose }) {
   const { t } = useTranslation("claims");
   const mutation = useUpdateOrganisationMutation();
   const form = useValidatedForm({
@@ -36,6 +36,7 @@ export function RatesSheet({ rates, onClose }) {
         fees.map(({ name, pence }) => [name, pence])
       );
       await mutation.mutateAsync({ feeRates, ...values });
+      await onSaved?.(values.effectiveFrom);
       showToast(t("rates.saved"));
       onClose();
     },
