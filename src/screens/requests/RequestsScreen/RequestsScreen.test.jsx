@@ -68,6 +68,22 @@ test("accepts the displayed version in one tap and opens the booking", async () 
   );
 });
 
+test("does not accept a reschedule that arrives behind the note sheet", async () => {
+  const booking = buildBooking();
+  const bookingsByGroup = { pending: [booking] };
+  const { server } = await renderRequests(bookingsByGroup);
+  await pressButton("Accept with a note");
+  bookingsByGroup.pending = [{ ...booking, district: "BR1", version: 2 }];
+  await server.emitEvent("assessment:changed");
+  await screen.findByText("BR1", { includeHiddenElements: true });
+
+  await pressButton("Accept booking");
+
+  expect(server.getCalls("acceptBooking")).toMatchObject([
+    { body: { version: 1 } },
+  ]);
+});
+
 test("says why an acceptance was refused", async () => {
   const { server } = await renderRequests({ pending: [buildBooking()] });
   server.setError("acceptBooking", { status: 409, code: "assessment_filled" });

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast, TextField, ValidatedFormSheet } from "#components";
@@ -26,10 +27,12 @@ export function BookingNoteSheet({ action, booking, onDone, onClose }) {
   const declineMutation = useDeclineBookingMutation();
   const cancelMutation = useCancelBookingMutation();
   const isReasonRequired = ["withdraw", "cancelBooking"].includes(action);
+  // Fixed on opening, so that a reschedule behind the sheet is not accepted unseen.
+  const [version] = useState(booking.version);
 
   function sendAction(body) {
     if (action === "accept")
-      return acceptMutation.mutateAsync({ ...body, version: booking.version });
+      return acceptMutation.mutateAsync({ ...body, version });
     return (
       action === "decline" ? declineMutation : cancelMutation
     ).mutateAsync(body);
