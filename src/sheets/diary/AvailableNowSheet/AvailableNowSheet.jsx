@@ -2,13 +2,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  Button,
   ChipGroup,
   Column,
-  ErrorBanner,
-  Sheet,
   showDiaryToast,
   TimeField,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useCreateSlotsMutation,
@@ -72,21 +70,13 @@ export function AvailableNowSheet({ failedItem, onClose }) {
   const interval = endTime && getAvailableNowInterval(endTime, nowMs);
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("availableNow.title")}
       description={t("availableNow.description")}
-      hasUnsavedChanges={form.formState.isDirty}
+
+      submitLabel={t("availableNow.submit")}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t("availableNow.submit")}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       {failedItem && (
         <FailedWriteNotice item={failedItem} onDiscarded={onClose} />
@@ -120,6 +110,6 @@ export function AvailableNowSheet({ failedItem, onClose }) {
         label={t("slot.postcode")}
         hint={t("slot.postcodeHint")}
       />
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }

@@ -5,11 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import {
   Banner,
-  Button,
   DateField,
-  ErrorBanner,
-  Sheet,
   showDiaryToast,
+  ValidatedFormSheet,
 } from "#components";
 import {
   useBookingsQuery,
@@ -46,21 +44,14 @@ export function LeaveSheet({ date, onClose }) {
   }
 
   return (
-    <Sheet
+    <ValidatedFormSheet
+      form={form}
       title={t("leave.title")}
       description={t("leave.description")}
+      submitLabel={t("leave.submit")}
+      isDestructive
+      hasUnsavedChanges={false}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            variant="danger"
-            label={t("leave.submit")}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       <DateField
         control={form.control}
@@ -75,7 +66,7 @@ export function LeaveSheet({ date, onClose }) {
         min={dates.startDate}
       />
       {interval && <LeaveEffects interval={interval} />}
-    </Sheet>
+    </ValidatedFormSheet>
   );
 }
 
