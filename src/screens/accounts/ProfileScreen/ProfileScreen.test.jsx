@@ -137,6 +137,7 @@ test("resends every field of a refused edit with its correction", async () => {
     "Work address": "Riverside Hospital",
     "Base postcode": "ZZ9 9ZZ",
   });
+  await screen.findByText("Pending sync");
   server.setError("updateProfile", { status: 422, code: "unknown_postcode" });
   await setIsOffline(false);
   await pressButton("See what wasn't saved");
