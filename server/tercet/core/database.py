@@ -5,7 +5,17 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, LargeBinary, MetaData, Text, make_url
+from sqlalchemy import (
+    URL,
+    AdaptedConnection,
+    DateTime,
+    Enum,
+    LargeBinary,
+    MetaData,
+    Text,
+    event,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -13,6 +23,16 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Exceeds the number of distinct statements. psycopg's default of 100 evicts most of
+# them before they have run often enough to be prepared.
+STATEMENT_CACHE_SIZE = 1000
+SESSION_OPTIONS = [
+    "-c timezone=UTC",
+    # The default of 4 models a spinning disk, and hashes whole tables to join one page.
+    "-c random_page_cost=1.1",
+    # Compiling a statement takes longer than any of them takes to run.
+    "-c jit=off",
+]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
@@ -48,16 +68,25 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def enlarge_statement_cache(connection: AdaptedConnection, _record: object) -> None:
+    connection.driver_connection.prepared_max = STATEMENT_CACHE_SIZE
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The connection that was used last has the most statements prepared.
+        pool_use_lifo=True,
+        query_cache_size=STATEMENT_CACHE_SIZE,
         # Bound parameters may hold personal data and must not reach the logs.
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC",
+            "options": " ".join(SESSION_OPTIONS),
         },
     )
+    event.listen(engine.sync_engine, "connect", enlarge_statement_cache)
+    return engine
