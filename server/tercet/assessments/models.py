@@ -63,6 +63,8 @@ class Assessment(Base):
         Index(None, "amhp_id", "urgency_rank", "id"),
         Index(None, "org_id", "urgency_rank", "id"),
         Index(None, "org_id", "status", "completed_at"),
+        # Serves the search by reference or AMHP as an index-only scan.
+        Index(None, "org_id", "amhp_id", postgresql_include=["reference", "id"]),
         Index(None, "org_id", "first_requested_at"),
     )
 

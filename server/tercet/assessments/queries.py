@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, any_, func, select
 from sqlalchemy.orm import aliased
 
 from tercet.assessments.holding_powers import calculate_extension_cutoff
@@ -18,7 +18,7 @@ from tercet.bookings.models import Booking, BookingStatus
 from tercet.bookings.queries import EFFECTIVE_STATUS, list_booking_summaries
 from tercet.core.errors import NotFoundError
 from tercet.core.pagination import Page, PageRequest, fetch_page
-from tercet.core.text_search import build_text_match
+from tercet.core.text_search import build_folded_match
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
 from tercet.postcodes.models import PostcodeDistrict
@@ -106,6 +106,21 @@ async def get_assessment(
     )
 
 
+def build_search_match(principal: Principal, search: str) -> ColumnElement[bool]:
+    # `search` travels in the URL, so it never matches service user data.
+    folded_text = User.folded_name + " " + func.lower(Assessment.reference)
+    # As a subquery, the search reads an index in place of every candidate row.
+    matching_ids = (
+        select(Assessment.id)
+        .join(User, User.id == Assessment.amhp_id)
+        .where(
+            build_reader_condition(principal), build_folded_match(folded_text, search)
+        )
+        .correlate(None)
+    )
+    return Assessment.id == any_(func.array(matching_ids.scalar_subquery()))
+
+
 async def list_assessments(
     transaction: Transaction,
     principal: Principal,
@@ -121,9 +136,7 @@ async def list_assessments(
     elif status:
         statement = statement.where(Assessment.status == status)
     if search:
-        # `search` travels in the URL, so it never matches service user data.
-        searchable_text = Assessment.reference + " " + User.name
-        statement = statement.where(build_text_match(searchable_text, search))
+        statement = statement.where(build_search_match(principal, search))
     return await fetch_page(
         transaction.session,
         statement.params(now=transaction.now),

@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import AsyncIterator
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -19,7 +20,7 @@ from tercet.core.csv_export import stream_csv
 from tercet.core.date_range import build_date_range_match, require_ordered_dates
 from tercet.core.london_time import LONDON
 from tercet.core.pagination import Page, PageRequest, fetch_page
-from tercet.core.text_search import build_text_match
+from tercet.core.text_search import build_folded_match
 from tercet.core.transaction import Transaction
 from tercet.users.models import User
 from tercet.users.principal import Principal
@@ -40,6 +41,9 @@ Actor = aliased(User, name="actors")
 Subject = aliased(User, name="subjects")
 
 SORT_COLUMNS = (AuditEntry.at, AuditEntry.sequence_number)
+# The same order, which no index provides. PostgreSQL then looks up a search's few
+# matches and sorts them, in place of reading the whole trail in order.
+SEARCH_SORT_COLUMNS = (AuditEntry.at + timedelta(0), AuditEntry.sequence_number)
 SELECT_ENTRIES = (
     select(
         AuditEntry.__table__,
@@ -62,18 +66,21 @@ SELECT_ENTRIES = (
 def build_search_match(search: str) -> ColumnElement[bool]:
     """Match the entries by or about a named user, or about a whole reference."""
     reference = search.upper()
-    matches = union_all(
-        select(User.id).where(build_text_match(User.name, search)),
+    users = select(User.id).where(build_folded_match(User.folded_name, search))
+    records = union_all(
         select(Assessment.id).where(Assessment.reference == reference),
-        # Only search_text has an index that finds a claim's reference.
-        select(Claim.id).where(
-            build_text_match(Claim.search_text, search), Claim.reference == reference
-        ),
-    ).cte("matches")
-    columns = (AuditEntry.actor_id, AuditEntry.entity_id, AuditEntry.assessment_id)
+        select(Claim.id).where(Claim.reference == reference),
+    )
     # Unlike IN with a subquery, ANY with an array can use each column's index.
-    matching_ids = func.array(select(matches).scalar_subquery())
-    return or_(*(column == any_(matching_ids) for column in columns))
+    user_ids, record_ids = (
+        func.array(select(ids.cte()).scalar_subquery()) for ids in (users, records)
+    )
+    return or_(
+        AuditEntry.actor_id == any_(user_ids),
+        AuditEntry.entity_id == any_(user_ids),
+        AuditEntry.entity_id == any_(record_ids),
+        AuditEntry.assessment_id == any_(record_ids),
+    )
 
 
 def select_entries(
@@ -104,7 +111,7 @@ async def list_entries(
         transaction.session,
         select_entries(scope_match, audit_filter),
         page,
-        sort_columns=SORT_COLUMNS,
+        sort_columns=SEARCH_SORT_COLUMNS if audit_filter.search else SORT_COLUMNS,
         convert_row=lambda row: AuditEntrySummary(**row._asdict()),
         is_descending=True,
     )

@@ -14,6 +14,7 @@ class AuditEntry(Base):
         Index(None, "actor_id", "at", "sequence_number"),
         Index(None, "org_id", "at", "sequence_number"),
         Index(None, "org_id", "entity", "at"),
+        Index(None, "org_id", "actor_id"),
         Index(None, "entity_id"),
         Index(
             None, "assessment_id", postgresql_where=text("assessment_id IS NOT NULL")

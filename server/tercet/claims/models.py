@@ -10,8 +10,6 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
-    column,
-    func,
 )
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
@@ -61,9 +59,10 @@ class Claim(Base):
         ),
         Index(None, "paying_org_id", "paid_on", "submitted_at"),
         Index(
-            "ix_claims_search_text",
-            func.fold_text(column("search_text")).label("folded_text"),
-            postgresql_ops={"folded_text": "gin_trgm_ops"},
+            None,
+            "paying_org_id",
+            "search_text",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
             postgresql_using="gin",
         ),
     )
@@ -71,7 +70,7 @@ class Claim(Base):
     id: Mapped[UuidPrimaryKey]
     number: Mapped[int] = mapped_column(Identity(start=100_001))
     reference: Mapped[str] = mapped_column(
-        Computed("'C-' || number::text", persisted=True)
+        Computed("'C-' || number::text", persisted=True), index=True
     )
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
@@ -115,8 +114,8 @@ class Claim(Base):
     payment_reference: Mapped[str | None]
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "'Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-' || number::text"
-            " || ' ' || coalesce(payment_reference, '')",
+            "fold_text('Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-'"
+            " || number::text || ' ' || coalesce(payment_reference, ''))",
             persisted=True,
         )
     )

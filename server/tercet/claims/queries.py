@@ -39,7 +39,7 @@ from tercet.claims.transitions import UNDECIDED_STATUSES
 from tercet.core.errors import NotFoundError
 from tercet.core.london_time import resolve_london_time
 from tercet.core.pagination import Page, PageRequest, fetch_page
-from tercet.core.text_search import build_text_match
+from tercet.core.text_search import build_folded_match
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import PAYER_TYPES, Organisation
 from tercet.users.models import Role, User
@@ -165,7 +165,7 @@ def build_filter_conditions(filters: ClaimFilters) -> list[ColumnElement[bool]]:
     if filters.assessment_id:
         conditions.append(Claim.assessment_id == filters.assessment_id)
     if filters.search:
-        conditions.append(build_text_match(Claim.search_text, filters.search))
+        conditions.append(build_folded_match(Claim.search_text, filters.search))
     if filters.is_flagged is not None:
         conditions.append(
             Claim.flags != [] if filters.is_flagged else Claim.flags == []

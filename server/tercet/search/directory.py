@@ -9,7 +9,7 @@ from tercet.audit.service import record_audit_entry
 from tercet.availability.models import MAX_SLOT_DURATION, AvailabilitySlot
 from tercet.core.errors import NotFoundError
 from tercet.core.pagination import Page, PageRequest, fetch_page
-from tercet.core.text_search import build_text_match
+from tercet.core.text_search import build_folded_match
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
 from tercet.search.eligibility import IS_VERIFIED
@@ -53,7 +53,9 @@ async def list_doctors_by_name(
     id_page: Page[UUID] = await fetch_page(
         transaction.session,
         select(User.id).where(
-            User.role == Role.DOCTOR, IS_VERIFIED, build_text_match(User.name, name)
+            User.role == Role.DOCTOR,
+            IS_VERIFIED,
+            build_folded_match(User.folded_name, name),
         ),
         page,
         sort_columns=[User.name, User.id],

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -51,6 +52,14 @@ MATCHES_FILTERS = and_(
     DoctorProfile.languages.contains(LANGUAGES),
     or_(GENDER.is_(None), DoctorProfile.gender == GENDER),
 )
+
+
+def build_has_matching_profile(
+    doctor_id: SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Apply the filters as a semi-join, from whose smaller side PostgreSQL starts."""
+    matching_ids = select(DoctorProfile.user_id).where(MATCHES_FILTERS).correlate(None)
+    return doctor_id.in_(matching_ids)
 
 
 def build_is_approved(instant: InstantExpression) -> ColumnElement[bool]:

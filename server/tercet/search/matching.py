@@ -25,6 +25,7 @@ from tercet.search.eligibility import (
     ONE_ROW,
     build_covers_instant,
     build_distance_from_origin,
+    build_has_matching_profile,
     build_is_in_bounding_box,
 )
 from tercet.search.listings import IS_APPROVED, LISTING_STATEMENT, POSITION
@@ -34,7 +35,6 @@ from tercet.search.parameters import (
     RADIUS_MILES,
     ROW_LIMIT,
     SCHEDULED_AT,
-    Parameters,
     bind_area,
     bind_context,
     bind_filters,
@@ -49,11 +49,12 @@ MAP_STEPS_PER_LAT_DEGREE = 100
 MAP_STEPS_PER_LNG_DEGREE = 64
 
 
-def build_match_statement() -> Select[*tuple[Any, ...]]:
+def build_match_statement(*, is_prefiltered: bool) -> Select[*tuple[Any, ...]]:
     """Sort the points in the bounding box by distance, then probe doctors in order.
 
     A candidate is any point at which a doctor might be. The probe keeps only the
     one at the doctor's position, and execution stops when the page is full.
+    `is_prefiltered` applies the filters before the sort, which suits rare ones.
     """
     slot = AvailabilitySlot
     points = union_all(
@@ -70,6 +71,9 @@ def build_match_statement() -> Select[*tuple[Any, ...]]:
     distance_miles = build_distance_from_origin(points.c.lat, points.c.lng)
     candidates = (
         select(distance_miles, *points.c)
+        .where(
+            build_has_matching_profile(points.c.doctor_id) if is_prefiltered else true()
+        )
         .distinct()
         .order_by(distance_miles, points.c.doctor_id)
         .subquery("candidate")
@@ -112,7 +116,7 @@ def round_degrees(
     return func.round(degrees * steps_per_degree, type_=Float) / float(steps_per_degree)
 
 
-MATCH_STATEMENT = build_match_statement()
+MATCH_STATEMENT = build_match_statement(is_prefiltered=False)
 
 
 async def find_origin(
@@ -123,15 +127,6 @@ async def find_origin(
     if location.postcode is None:
         return origin.model_copy(update={"lat": location.lat, "lng": location.lng})
     return origin
-
-
-async def fetch_matches(
-    transaction: Transaction, parameters: Parameters, row_limit: int
-) -> list[DoctorMatch]:
-    result = await transaction.session.execute(
-        MATCH_STATEMENT, parameters | {ROW_LIMIT.key: row_limit}
-    )
-    return [DoctorMatch(**row) for row in result.mappings()]
 
 
 async def search_doctors(
@@ -151,7 +146,10 @@ async def search_doctors(
         distance_miles, doctor_id = decode_cursor(page.cursor, [float, UUID])
         parameters[AFTER_DISTANCE_MILES.key] = distance_miles
         parameters[AFTER_DOCTOR_ID.key] = doctor_id
-    matches = await fetch_matches(transaction, parameters, page.limit + 1)
+    result = await transaction.session.execute(
+        MATCH_STATEMENT, parameters | {ROW_LIMIT.key: page.limit + 1}
+    )
+    matches = [DoctorMatch(**row) for row in result.mappings()]
     items = matches[: page.limit]
     if page.cursor is None:
         record_audit_entry(

@@ -1,4 +1,3 @@
-import re
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -11,17 +10,15 @@ from tercet.core.pagination import Page
 from tercet.core.schemas import RequestModel, ResponseModel
 from tercet.postcodes.schemas import PostcodeLookupResult, PostcodeOrPoint
 from tercet.users.choices import Expertise, Gender, Language
+from tercet.users.fields import remove_title
 
 MIN_RADIUS_MILES = 1
 DEFAULT_RADIUS_MILES = 10
 MAX_RADIUS_MILES = 50
 
-TITLE_PATTERN = re.compile(r"^(dr|doctor)(\. ?| )(?=.)", re.IGNORECASE)
 
 # Names are stored without a title.
-DoctorName = Annotated[
-    RequiredLine, AfterValidator(lambda name: TITLE_PATTERN.sub("", name))
-]
+DoctorName = Annotated[RequiredLine, AfterValidator(remove_title)]
 
 
 class SearchContext(RequestModel):

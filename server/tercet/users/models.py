@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, UuidPrimaryKey
@@ -43,6 +43,14 @@ class VerificationCheck(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            None,
+            "folded_name",
+            postgresql_using="gin",
+            postgresql_ops={"folded_name": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     role: Mapped[Role]
@@ -50,6 +58,9 @@ class User(Base):
     # The admin's reason for a rejection or suspension.
     status_reason: Mapped[str | None]
     name: Mapped[str]
+    folded_name: Mapped[str] = mapped_column(
+        Computed("fold_text(name)", persisted=True), deferred=True
+    )
     email: Mapped[str] = mapped_column(unique=True)
     email_confirmed_at: Mapped[datetime | None]
     # Replaces `email` once its confirmation link is used.
@@ -68,14 +79,6 @@ class User(Base):
     approving_authority: Mapped[str | None]
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
-
-
-Index(
-    "ix_users_folded_name",
-    func.fold_text(User.name).label("folded_name"),
-    postgresql_using="gin",
-    postgresql_ops={"folded_name": "gin_trgm_ops"},
-)
 
 
 class Membership(Base):
@@ -106,6 +109,8 @@ class DoctorProfile(Base):
             postgresql_where=text("accepts_calls_without_slot"),
             postgresql_include=["user_id"],
         ),
+        # Finds the few doctors who match a rare search filter.
+        Index(None, "expertise", "languages", "gender", postgresql_using="gin"),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
