@@ -57,7 +57,7 @@ export function SearchTimeSheet({ criteria, onApply, onClose }) {
       <Row canWrap>
         <Chip
           label={t("when.now")}
-          isSelected={!criteria.scheduledAt}
+          isSelected={!criteria.scheduledAt && !isDirty}
           onPress={() => onApply({ scheduledAt: null })}
         />
         {PRESET_HOUR_COUNTS.map((count) => (
