@@ -3,10 +3,12 @@
 import io
 import math
 import re
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import PureWindowsPath
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from tercet.core.errors import InvalidInputError, PayloadTooLargeError
@@ -47,6 +49,16 @@ def calculate_stored_size(width: int, height: int) -> tuple[int, int]:
     return math.ceil(width * scale), math.ceil(height * scale)
 
 
+def apply_orientation(image: Image.Image) -> None:
+    """Rotate `image` in place by its EXIF orientation, if that is readable."""
+    with suppress(SyntaxError, IndexError, struct.error):
+        exif = image.getexif()
+        # exif_transpose re-encodes the other tags, and raises if one is mistyped.
+        for tag in exif.keys() - {ExifTags.Base.Orientation}:
+            del exif[tag]
+        ImageOps.exif_transpose(image, in_place=True)
+
+
 def convert_image(content: bytes) -> bytes:
     """Re-encode an image as an upright JPEG without metadata."""
     image: Image.Image = Image.open(io.BytesIO(content), formats=IMAGE_FORMATS)
@@ -63,7 +75,8 @@ def convert_image(content: bytes) -> bytes:
         # Pillow clips 16-bit samples to 8 bits unless they are scaled first.
         image = image.point(lambda sample: sample / 256).convert("L")
     image = image.resize(stored_size, reducing_gap=2)
-    image = ImageOps.exif_transpose(image).convert("RGBA")
+    apply_orientation(image)
+    image = image.convert("RGBA")
     # A new image has no metadata, and gives transparent areas a white background.
     output_image = Image.new("RGB", image.size, "white")
     output_image.paste(image, mask=image)

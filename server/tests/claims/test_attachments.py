@@ -1,8 +1,9 @@
 import io
+import struct
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 from sqlalchemy import select
 
 from tercet.audit.models import AuditEntry
@@ -73,6 +74,28 @@ def test_photo_is_upright_and_has_no_metadata(image_format):
     )
 
     assert (stored.size, dict(stored.getexif())) == ((32, 64), {})
+
+
+def test_photo_with_a_mistyped_exif_tag_is_upright():
+    header = struct.pack("<6s4sIH", b"Exif", b"II*", 8, 2)
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    resolution = struct.pack(
+        "<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72"
+    )
+    exif = header + orientation + resolution + bytes(4)
+
+    stored = convert_and_decode(Image.new("RGB", (64, 32)), "JPEG", exif=exif)
+
+    assert stored.size == (32, 64)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_photo_with_unreadable_exif_is_accepted(image_format):
+    stored = convert_and_decode(
+        Image.new("RGB", (64, 32)), image_format, exif=b"Exif\0\0not a TIFF header"
+    )
+
+    assert stored.size == (64, 32)
 
 
 @pytest.mark.parametrize(
