@@ -1,6 +1,6 @@
-import { exportFile } from "../../files/exportFile";
-import { readDataUrl } from "../../files/readDataUrl";
-import { apiClient } from "../client";
+import { apiClient } from "../api/client";
+import { exportFile } from "./exportFile";
+import { readDataUrl } from "./readDataUrl";
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 

@@ -1,3 +1,4 @@
+export * from "./downloads";
 export * from "./exportFile";
 export * from "./pickFiles";
 export * from "./storedFiles";

@@ -1,4 +1,4 @@
-import { downloadFile } from "../claims/downloads";
+import { downloadFile } from "../../files/downloads";
 import { apiClient } from "../client";
 
 /** @typedef {import("../schema").components["schemas"]} Schemas */

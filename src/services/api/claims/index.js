@@ -1,3 +1,2 @@
 export * from "./claims";
-export * from "./downloads";
 export * from "./organisations";
