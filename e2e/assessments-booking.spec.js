@@ -12,6 +12,7 @@ import {
   getOffsetTime,
   requestBookings,
 } from "./support/assessments";
+import { getButton, getVisibleText } from "./support/locators";
 
 const test = baseTest.extend({
   /** Creates a team whose doctors are available at `postcode` until the test ends. */
@@ -33,11 +34,6 @@ const test = baseTest.extend({
     await Promise.all(cleanups.map((cleanup) => cleanup()));
   },
 });
-
-const getButton = (page, name) =>
-  page.getByRole("button", { name, exact: true });
-const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).last();
 
 async function searchPostcode(page, postcode) {
   await page.getByLabel("Assessment postcode").fill(postcode);

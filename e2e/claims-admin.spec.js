@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 
 import { createPayingTeam, createSubmittedClaim } from "./claims/createClaims";
-import { getButton, getVisibleText } from "./claims/pageActions";
 import {
   createUser,
   expect,
@@ -9,6 +8,7 @@ import {
   test,
   VIEWPORTS,
 } from "./support";
+import { getButton, getVisibleText } from "./support/locators";
 
 const DESKTOP = { viewport: VIEWPORTS.desktop };
 

@@ -5,12 +5,11 @@ import {
 } from "./claims/createClaims";
 import {
   attachFiles,
-  getButton,
   getMilesField,
-  getVisibleText,
   RECEIPT_PHOTO,
 } from "./claims/pageActions";
 import { expect, pressWithKeyboard, test, typeWithKeyboard } from "./support";
+import { getButton, getVisibleText } from "./support/locators";
 
 async function fetchOnlyClaim(doctor) {
   const { items } = await doctor.api.get("/claims");
@@ -115,8 +114,9 @@ test("an offline draft keeps what is being typed while it syncs", async ({
   await getButton(page, /Pending sync/).click();
   await getMilesField(page).fill("7");
 
+  const responsePromise = page.waitForResponse(/\/api\/claims\/[\da-f-]{36}$/);
   await page.context().setOffline(false);
-  await page.waitForResponse(/\/api\/claims\/[\da-f-]{36}$/);
+  await responsePromise;
 
   await expect(getMilesField(page)).toHaveValue("7");
   expect(await fetchOnlyClaim(doctor)).toMatchObject({ miles: 0 });

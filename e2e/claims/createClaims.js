@@ -1,6 +1,5 @@
 import { createTeam } from "../support";
-
-const DAY_MS = 24 * 60 * 60_000;
+import { getOffsetTime } from "../support/assessments";
 
 /** Creates a team whose organisation pays a fee of 20000p and 45p a mile. */
 export async function createPayingTeam({
@@ -24,7 +23,7 @@ export async function createAttendedAssessment(
 ) {
   const assessment = await amhp.api.post("/assessments", {
     postcode: "SE5 8AZ",
-    scheduledAt: new Date(Date.now() + DAY_MS).toISOString(),
+    scheduledAt: getOffsetTime(24),
     serviceUserInitials: "JM",
     localRef,
   });

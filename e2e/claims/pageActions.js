@@ -1,16 +1,14 @@
 import { readFileSync } from "node:fs";
 
+import { getButton } from "../support/locators";
+
+export * from "../support/locators";
+
 export const RECEIPT_PHOTO = {
   name: "parking.png",
   mimeType: "image/png",
   buffer: readFileSync("src/assets/favicon.png"),
 };
-
-export const getButton = (page, name) =>
-  page.getByRole("button", { name, exact: true });
-
-export const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 export const getMilesField = (page) =>
   page.getByRole("textbox", { name: "Miles" });
