@@ -12,6 +12,7 @@ import {
   TextField,
 } from "#components";
 import { useRejectClaimMutation, useValidatedForm } from "#hooks";
+import { spacing } from "#styles";
 import {
   claimRejectionSchema,
   formatDoctorName,
@@ -85,7 +86,7 @@ export function RejectClaimSheet({ claim, onClose }) {
         hint={t("reject.reasonHint")}
         multiline
       />
-      <Row canWrap style={styles.chips}>
+      <Row gap="none" canWrap style={styles.chips}>
         {COMMON_REASONS.map((name) => (
           <Chip
             key={name}
@@ -99,5 +100,5 @@ export function RejectClaimSheet({ claim, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { columnGap: spacing.sm },
 });
