@@ -36,7 +36,9 @@ const children = [
   spawn("poetry", [...POETRY_RUN, ...serverCommand.split(" ")], {
     stdio: ["ignore", "inherit", "inherit"],
   }),
-  spawn("expo", ["start", "dev", "--port", "8081"], { stdio: "inherit" }),
+  spawn("expo", ["start", "dev", "--dev-client", "--port", "8081"], {
+    stdio: "inherit",
+  }),
 ];
 
 function stopChildren() {

@@ -150,6 +150,12 @@ def upgrade() -> None:
         ),
         sa.Column("status_reason", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "folded_name",
+            sa.Text(),
+            sa.Computed("fold_text(name)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("pending_email", sa.Text(), nullable=True),
@@ -176,9 +182,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(
-        "ix_users_folded_name",
+        op.f("ix_users_folded_name"),
         "users",
-        [sa.literal_column("fold_text(name)").label("folded_name")],
+        ["folded_name"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"folded_name": "gin_trgm_ops"},
@@ -341,6 +347,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_assessments_org_id_amhp_id"),
+        "assessments",
+        ["org_id", "amhp_id"],
+        unique=False,
+        postgresql_include=["reference", "id"],
+    )
+    op.create_index(
         op.f("ix_assessments_org_id_first_requested_at"),
         "assessments",
         ["org_id", "first_requested_at"],
@@ -395,6 +408,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entries_entity_id"), "audit_entries", ["entity_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_org_id_actor_id"),
+        "audit_entries",
+        ["org_id", "actor_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_audit_entries_org_id_at_sequence_number"),
@@ -519,6 +538,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("accepts_calls_without_slot"),
         postgresql_include=["user_id"],
+    )
+    op.create_index(
+        op.f("ix_doctor_profiles_expertise_languages_gender"),
+        "doctor_profiles",
+        ["expertise", "languages", "gender"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index(
         op.f("ix_doctor_profiles_gmc_number"),
@@ -845,7 +871,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "'Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-' || number::text || ' ' || coalesce(payment_reference, '')",
+                "fold_text('Dr. ' || doctor_name || ' GMC ' || gmc_number || ' C-' || number::text || ' ' || coalesce(payment_reference, ''))",
                 persisted=True,
             ),
             nullable=False,
@@ -921,6 +947,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_claims_paying_org_id_search_text"),
+        "claims",
+        ["paying_org_id", "search_text"],
+        unique=False,
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_claims_paying_org_id_submitted_at_number"),
         "claims",
         ["paying_org_id", "submitted_at", "number"],
@@ -932,14 +966,7 @@ def upgrade() -> None:
         ["paying_org_id", "total_pence", "number"],
         unique=False,
     )
-    op.create_index(
-        "ix_claims_search_text",
-        "claims",
-        [sa.literal_column("fold_text(search_text)").label("folded_text")],
-        unique=False,
-        postgresql_ops={"folded_text": "gin_trgm_ops"},
-        postgresql_using="gin",
-    )
+    op.create_index(op.f("ix_claims_reference"), "claims", ["reference"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
