@@ -24,6 +24,7 @@ function createTextStyle(fontSize, lineHeight, weight, letterSpacing = 0) {
 
 export const typography = {
   title: createTextStyle(28, 34, "bold", -0.6),
+  compactTitle: createTextStyle(24, 30, "bold", -0.5),
   heading: createTextStyle(20, 26, "semibold", -0.2),
   subheading: createTextStyle(16, 22, "semibold"),
   body: createTextStyle(16, 22, "regular"),

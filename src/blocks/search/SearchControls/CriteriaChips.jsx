@@ -33,7 +33,7 @@ export function CriteriaChips({ criteria, onChange }) {
   }
 
   return (
-    <Row canWrap style={styles.chips}>
+    <Row gap="none" canWrap style={styles.chips}>
       {!criteria.assessmentId && (
         <Chip
           icon={Clock}
@@ -74,5 +74,5 @@ export function CriteriaChips({ criteria, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, columnGap: 6 },
+  chips: { columnGap: 6 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { useIsWideLayout } from "#styles";
+import { spacing, useIsWideLayout } from "#styles";
 
 import { Row } from "../../layout/Row";
 import { AppText } from "../../texts/AppText";
@@ -14,7 +14,7 @@ export function StatCard({ label, value, detail }) {
       <AppText variant="secondary" color="textMuted">
         {label}
       </AppText>
-      <Row align="baseline" canWrap style={styles.figures}>
+      <Row gap="none" align="baseline" canWrap style={styles.figures}>
         <AppText variant={isWideLayout ? "title" : "heading"} isTabular>
           {value}
         </AppText>
@@ -30,5 +30,5 @@ export function StatCard({ label, value, detail }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: 130 },
-  figures: { rowGap: 0 },
+  figures: { columnGap: spacing.sm },
 });

@@ -36,7 +36,11 @@ export function Banner({
             {message}
           </AppText>
         )}
-        {children}
+        {Boolean(children) && (
+          <Column gap="sm" style={styles.children}>
+            {children}
+          </Column>
+        )}
       </Column>
     </Row>
   );
@@ -44,4 +48,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radii.control },
+  children: { paddingTop: spacing.xs },
 });

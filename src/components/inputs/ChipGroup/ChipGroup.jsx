@@ -1,6 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet } from "react-native";
 
+import { spacing } from "#styles";
+
 import { Chip } from "../../buttons/Chip";
 import { Row } from "../../layout/Row";
 import { FieldFrame } from "../FieldFrame";
@@ -21,6 +23,7 @@ export function ChipGroup({
       <Row
         role={selection.groupRole}
         aria-label={frameProps.label}
+        gap="none"
         canWrap
         style={styles.chips}
       >
@@ -45,5 +48,6 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  // The touch targets of the chips already separate the rows.
+  chips: { columnGap: spacing.sm },
 });

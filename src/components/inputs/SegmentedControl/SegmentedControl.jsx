@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing, useColors } from "#styles";
+import { radii, sizes, spacing, useColors, useIsNarrowLayout } from "#styles";
 
 import { Touchable } from "../../buttons/Touchable";
 import { AppText } from "../../texts/AppText";
@@ -14,6 +14,7 @@ export function SegmentedControl({
   isStretched,
 }) {
   const colors = useColors();
+  const isNarrowLayout = useIsNarrowLayout();
   const selectedStyle = {
     backgroundColor: colors.surface,
     boxShadow: `0 0 0 1px ${colors.border}`,
@@ -38,12 +39,12 @@ export function SegmentedControl({
               <View
                 style={[
                   styles.segment,
-                  isStretched && styles.stretchedSegment,
+                  (isStretched || isNarrowLayout) && styles.compactSegment,
                   isSelected && selectedStyle,
                 ]}
               >
                 <AppText
-                  variant="label"
+                  variant={isNarrowLayout ? "badge" : "label"}
                   color={isSelected ? "text" : "textMuted"}
                 >
                   {option.label}
@@ -78,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.badge,
   },
-  stretchedSegment: { paddingHorizontal: spacing.xs },
+  compactSegment: { paddingHorizontal: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { GestureRoot } from "../../wrappers/GestureRoot";
 import { KeyboardAvoidingView } from "../../wrappers/Keyboard";
 import { SlideInView } from "./SlideInView";
 
-/** Lets a nested sheet hide the sheet below it from screen readers. */
+/** Lets a nested sheet replace its parent's backdrop and hide it from screen readers. */
 const SetIsCoveredContext = createContext(null);
 
 function useCoverParentSheet() {
@@ -37,7 +37,7 @@ export function SheetSurface({ label, maxWidth, onRequestClose, children }) {
       onRequestClose={onRequestClose}
     >
       {/* On Android, a modal is outside the app's own gesture root. */}
-      <GestureRoot style={{ backgroundColor: colors.overlay }}>
+      <GestureRoot style={!isCovered && { backgroundColor: colors.overlay }}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}

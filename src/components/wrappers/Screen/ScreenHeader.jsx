@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { sizes } from "#styles";
 
@@ -9,10 +9,17 @@ import { Column } from "../../layout/Column";
 import { Row } from "../../layout/Row";
 import { AppText } from "../../texts/AppText";
 
+/** Returns the largest type in which a tab's title fits beside three buttons. */
+function getTitleVariant(windowWidth) {
+  if (windowWidth >= 384) return "title";
+  return windowWidth >= 360 ? "compactTitle" : "heading";
+}
+
 export function ScreenHeader({ title, subtitle, onBack, children }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap={onBack ? "md" : "xs"} style={styles.header}>
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -22,7 +29,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }) {
       )}
       <Column gap="none" isFlexible>
         <AppText
-          variant={onBack ? "heading" : "title"}
+          variant={onBack ? "heading" : getTitleVariant(width)}
           headingLevel={1}
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
