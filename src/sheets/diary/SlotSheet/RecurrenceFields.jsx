@@ -1,12 +1,16 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroupField, SelectField, ToggleField } from "#components";
+import {
+  SelectField,
+  ToggleField,
+  useFieldProps,
+  WeekdayPicker,
+} from "#components";
 import {
   addDays,
   formatDate,
   getOccurrenceOffsets,
-  ISO_WEEKDAYS,
   MAX_WEEK_COUNT,
 } from "#utils";
 
@@ -20,6 +24,7 @@ export function RecurrenceFields({ control }) {
   const { startDate, isRecurring, weekdays, occurrenceCount } = useWatch({
     control,
   });
+  const weekdayProps = useFieldProps({ control, name: "weekdays" });
   const offsets = isRecurring
     ? getOccurrenceOffsets(startDate, occurrenceCount, weekdays)
     : [];
@@ -41,16 +46,7 @@ export function RecurrenceFields({ control }) {
       />
       {isRecurring && (
         <>
-          <ChipGroupField
-            isMultiple
-            control={control}
-            name="weekdays"
-            label={t("recurrence.weekdays")}
-            options={ISO_WEEKDAYS.map((value) => ({
-              value,
-              label: t(`weekdays.${value}`),
-            }))}
-          />
+          <WeekdayPicker label={t("recurrence.weekdays")} {...weekdayProps} />
           <SelectField
             control={control}
             name="occurrenceCount"
