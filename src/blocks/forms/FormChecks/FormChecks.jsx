@@ -1,16 +1,24 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Button, Card, Divider, SectionHeader } from "#components";
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  Icon,
+  SectionHeader,
+  Touchable,
+} from "#components";
 
 import { CheckRow } from "./CheckRow";
 
-function CheckRows({ checks, renderAction }) {
+function CheckRows({ checks, renderCheck }) {
   return checks.map((check, index) => (
     <Fragment key={`${check.code} ${check.field}`}>
       {index > 0 && <Divider />}
-      <CheckRow check={check} />
-      {renderAction?.(check)}
+      {renderCheck ? renderCheck(check) : <CheckRow check={check} />}
     </Fragment>
   ));
 }
@@ -22,23 +30,26 @@ export function FormChecks({ form, onApplyFix, onOpenField }) {
   const getChecks = (status) =>
     form.checks.filter((check) => check.status === status);
 
-  function renderAction({ status, title, field, fix }) {
-    if (!canEdit || !field) return null;
+  function renderProblem(check) {
+    const { title, detail, field, fix } = check;
+    if (!canEdit || !field) return <CheckRow check={check} />;
     return fix ? (
-      <Button
-        isCompact
-        variant="danger"
-        label={fix.label}
-        onPress={() => onApplyFix(field, fix.value)}
-      />
+      <>
+        <CheckRow check={check} />
+        <Button
+          isCompact
+          variant="danger"
+          label={fix.label}
+          onPress={() => onApplyFix(field, fix.value)}
+        />
+      </>
     ) : (
-      <Button
-        isCompact
-        variant={status === "failed" ? "danger" : "secondary"}
-        label={t("checks.openField")}
-        aria-label={t("checks.openFieldLabel", { title })}
+      <Touchable
+        aria-label={t("checks.openFieldLabel", { title, detail })}
         onPress={() => onOpenField(field)}
-      />
+      >
+        <CheckRow check={check} trailing={<Icon icon={ChevronRight} />} />
+      </Touchable>
     );
   }
 
@@ -50,7 +61,7 @@ export function FormChecks({ form, onApplyFix, onOpenField }) {
           <AppText variant="subheading" headingLevel={2}>
             {t(`checks.${status}`, { count: checks.length })}
           </AppText>
-          <CheckRows checks={checks} renderAction={renderAction} />
+          <CheckRows checks={checks} renderCheck={renderProblem} />
         </Card>
       )
     );

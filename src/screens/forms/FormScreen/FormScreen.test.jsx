@@ -173,7 +173,7 @@ test("links a failed check to its field", async () => {
     ],
   });
 
-  await pressControl("Go to the question: Name");
+  await pressControl("Go to the question: Name. Answer this.");
 
   expect(screen.getByLabelText("Patient's name")).toBeOnTheScreen();
   expect(screen.getByRole("alert")).toHaveTextContent("Answer this.");
