@@ -1,4 +1,5 @@
 export * from "./Banner";
+export * from "./EmptyPane";
 export * from "./EmptyState";
 export * from "./ErrorBanner";
 export * from "./ErrorState";

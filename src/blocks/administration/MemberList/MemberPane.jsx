@@ -2,7 +2,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Card, EmptyState, MemberProfile, QueryView } from "#components";
+import { Card, EmptyPane, MemberProfile, QueryView } from "#components";
 import { useMemberQuery } from "#hooks";
 import { spacing } from "#styles";
 
@@ -11,17 +11,12 @@ import { MemberReviewButtons } from "../MemberReviewButtons";
 
 export function MemberPane({ userId }) {
   const { t } = useTranslation("administration");
+  if (!userId) {
+    return <EmptyPane icon={UserRound} title={t("members.noSelection")} />;
+  }
   return (
     <Card role="region" aria-label={t("member.title")} style={styles.card}>
-      {userId ? (
-        <SelectedMember key={userId} userId={userId} />
-      ) : (
-        <EmptyState
-          icon={UserRound}
-          tone="neutral"
-          title={t("members.noSelection")}
-        />
-      )}
+      <SelectedMember key={userId} userId={userId} />
     </Card>
   );
 }

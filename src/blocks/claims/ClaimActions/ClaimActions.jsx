@@ -10,6 +10,7 @@ import {
   MarkClaimsPaidSheet,
   RejectClaimSheet,
 } from "#sheets";
+import { useIsWideLayout } from "#styles";
 import {
   getDecisionErrorMessage,
   isClaimEditable,
@@ -41,6 +42,8 @@ function DoctorActions({ claim }) {
 
 function AdminActions({ claim }) {
   const { t } = useTranslation("claims");
+  // Beside the inbox table, the bulk action is the primary one.
+  const decisionVariant = useIsWideLayout() ? "tonal" : "primary";
   // A sheet keeps the claim as it was when it opened, and so sends that version.
   const [sheet, setSheet] = useState(null);
   const openSheet = (name) => setSheet({ name, claim });
@@ -59,7 +62,7 @@ function AdminActions({ claim }) {
           />
           <Button
             isFlexible
-            variant="tonal"
+            variant={decisionVariant}
             label={t("approve.action")}
             onPress={() => openSheet("approve")}
           />
@@ -67,7 +70,7 @@ function AdminActions({ claim }) {
       )}
       {claim.status === "approved" && (
         <Button
-          variant="tonal"
+          variant={decisionVariant}
           label={t("pay.action")}
           onPress={() => openSheet("pay")}
         />

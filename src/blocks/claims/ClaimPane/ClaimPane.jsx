@@ -2,7 +2,7 @@ import ReceiptPoundSterling from "lucide-react-native/icons/receipt-pound-sterli
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Card, Column, Divider, EmptyState, QueryView } from "#components";
+import { Card, Column, Divider, EmptyPane, QueryView } from "#components";
 import { useClaim } from "#hooks";
 import { spacing } from "#styles";
 
@@ -12,6 +12,11 @@ import { ClaimDetails } from "../ClaimDetails";
 /** The claim that is open beside a list in the wide layout. */
 export function ClaimPane({ claimId }) {
   const { t } = useTranslation("claims");
+  if (!claimId) {
+    return (
+      <EmptyPane icon={ReceiptPoundSterling} title={t("detail.noneOpen")} />
+    );
+  }
   return (
     <Card
       role="region"
@@ -19,18 +24,7 @@ export function ClaimPane({ claimId }) {
       gap="none"
       style={styles.card}
     >
-      {claimId ? (
-        <OpenClaim key={claimId} claimId={claimId} />
-      ) : (
-        <Column isFlexible justify="center">
-          <EmptyState
-            icon={ReceiptPoundSterling}
-            tone="neutral"
-            title={t("detail.noneOpen")}
-            description={t("detail.noneOpenDescription")}
-          />
-        </Column>
-      )}
+      <OpenClaim key={claimId} claimId={claimId} />
     </Card>
   );
 }

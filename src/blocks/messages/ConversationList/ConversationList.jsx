@@ -31,7 +31,6 @@ export function ConversationList({ selectedId, onSelect }) {
           description={t("list.emptyDescription", { context: role })}
         >
           <Button
-            variant="tonal"
             label={t("list.emptyAction", { context: role })}
             onPress={() => navigation.navigate(NEXT_ROUTE_BY_ROLE[role])}
           />

@@ -94,7 +94,6 @@ export function RequestList({ selectedId, onSelect }) {
             description={t("list.emptyDescription")}
           >
             <Button
-              variant="tonal"
               label={t("list.openDiary")}
               onPress={() => navigation.navigate("Diary")}
             />

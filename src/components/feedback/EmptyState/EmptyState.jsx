@@ -1,6 +1,6 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { spacing } from "#styles";
+import { radii, spacing, useColors } from "#styles";
 
 import { IconCircle } from "../../icons/IconCircle";
 import { Column } from "../../layout/Column";
@@ -8,9 +8,17 @@ import { AppText } from "../../texts/AppText";
 
 /** Says why there is nothing to show. `children` offer the next step. */
 export function EmptyState({ icon, tone, title, description, children }) {
+  const colors = useColors();
   return (
     <Column align="center" gap="lg" style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={64} />
+      <View
+        style={[
+          styles.ring,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
+        <IconCircle icon={icon} tone={tone} size={60} />
+      </View>
       <Column gap="xs" style={styles.text}>
         <AppText variant="subheading" align="center">
           {title}
@@ -28,5 +36,7 @@ export function EmptyState({ icon, tone, title, description, children }) {
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  // Separates the tinted circle from the background gradient.
+  ring: { padding: spacing.sm, borderWidth: 1, borderRadius: radii.round },
   text: { width: "100%", maxWidth: 360 },
 });

@@ -34,7 +34,7 @@ export function ErrorState({ error, onRetry }) {
       description={getErrorMessage(error)}
     >
       <Button
-        variant="tonal"
+        variant="secondary"
         label={t("actions.tryAgain")}
         onPress={() => onRetry()}
       />

@@ -1,4 +1,4 @@
-import { EmptyState } from "../../feedback/EmptyState";
+import { EmptyPane } from "../../feedback/EmptyPane";
 import { SplitView } from "../SplitView";
 
 const LIST_WIDTH = 400;
@@ -13,14 +13,11 @@ export function ListDetailView({
 }) {
   if (!isSplit) return list;
 
-  const emptyDetail = (
-    <EmptyState icon={emptyIcon} tone="neutral" title={emptyTitle} />
-  );
   return (
     <SplitView
       list={list}
       listWidth={LIST_WIDTH}
-      detail={children || emptyDetail}
+      detail={children || <EmptyPane icon={emptyIcon} title={emptyTitle} />}
     />
   );
 }

@@ -9,9 +9,11 @@ export function SplitView({ list, detail, listWidth, detailWidth }) {
       <View style={listWidth ? { width: listWidth } : styles.flexible}>
         {list}
       </View>
-      <View style={detailWidth ? { width: detailWidth } : styles.flexible}>
-        {detail}
-      </View>
+      {Boolean(detail) && (
+        <View style={detailWidth ? { width: detailWidth } : styles.flexible}>
+          {detail}
+        </View>
+      )}
     </Row>
   );
 }

@@ -13,16 +13,24 @@ import {
   Screen,
   SegmentedControl,
 } from "#components";
-import { useDisclosure } from "#hooks";
+import {
+  useAssessmentsQuery,
+  useDisclosure,
+  useFirstDefinedValue,
+} from "#hooks";
 import { NewAssessmentSheet } from "#sheets";
 import { useIsWideLayout } from "#styles";
+import { getPageItems } from "#utils";
 
 export function AssessmentsScreen({ navigation, route }) {
   const { t } = useTranslation("assessments");
   const isWideLayout = useIsWideLayout();
   const [scope, setScope] = useState("mine");
   const newSheet = useDisclosure();
-  const selectedId = isWideLayout && route.params?.assessmentId;
+  const [firstAssessment] = getPageItems(useAssessmentsQuery().data);
+  // A change in the list's order must not replace a detail that is being edited.
+  const defaultId = useFirstDefinedValue(firstAssessment?.id);
+  const selectedId = isWideLayout && (route.params?.assessmentId ?? defaultId);
 
   function openAssessment(assessmentId) {
     setScope("mine");

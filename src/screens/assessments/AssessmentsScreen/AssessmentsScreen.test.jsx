@@ -51,14 +51,13 @@ test("opens an assessment on its own screen", async () => {
   });
 });
 
-test("opens an assessment beside the list in the wide layout", async () => {
+test("opens the first assessment beside the list in the wide layout", async () => {
   server.addRecords("/assessments", [
     buildAssessment({ amhpId: server.user.id }),
   ]);
   await renderScreen(AssessmentsScreen, { server });
-  await setWindowWidth(1440);
 
-  await pressButton(/LAM-20417/);
+  await setWindowWidth(1440);
 
   expect(
     await screen.findByRole("button", { name: "Mark complete" })

@@ -3,41 +3,55 @@ import { useTranslation } from "react-i18next";
 
 import { OrganisationRates, OrganisationToggles } from "#blocks";
 import {
+  Column,
   IconCircle,
   ListCard,
   ListRow,
   QueryView,
+  Row,
   Screen,
   SectionHeader,
 } from "#components";
 import { useOrganisationSettingsQuery } from "#hooks";
+import { useIsWideLayout } from "#styles";
 import { isPayingOrganisation, joinDetails } from "#utils";
 
 export function OrganisationSettingsScreen() {
   const { t } = useTranslation("claims");
+  const isWideLayout = useIsWideLayout();
   const query = useOrganisationSettingsQuery();
+  const Columns = isWideLayout ? Row : Column;
 
   return (
-    <Screen title={t("settings.title")} onRefresh={query.refetch}>
+    <Screen
+      title={t("settings.title")}
+      width={isWideLayout ? "wide" : "regular"}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(settings) => (
-          <>
-            <ListCard>
-              <ListRow
-                leading={<IconCircle icon={Landmark} />}
-                title={settings.name}
-                subtitle={joinDetails(
-                  t(`settings.types.${settings.type}`),
-                  t("settings.odsCode", { odsCode: settings.odsCode })
-                )}
-              />
-            </ListCard>
-            <SectionHeader title={t("settings.members")} />
-            <OrganisationToggles settings={settings} />
+          <Columns gap={isWideLayout ? "xl" : "md"} align="stretch">
+            <Column isFlexible={isWideLayout}>
+              <SectionHeader title={t("assessments:fields.organisation")} />
+              <ListCard>
+                <ListRow
+                  leading={<IconCircle icon={Landmark} />}
+                  title={settings.name}
+                  subtitle={joinDetails(
+                    t(`settings.types.${settings.type}`),
+                    t("settings.odsCode", { odsCode: settings.odsCode })
+                  )}
+                />
+              </ListCard>
+              <SectionHeader title={t("settings.members")} />
+              <OrganisationToggles settings={settings} />
+            </Column>
             {isPayingOrganisation(settings) && (
-              <OrganisationRates schedules={settings.rateSchedules} />
+              <Column isFlexible={isWideLayout}>
+                <OrganisationRates schedules={settings.rateSchedules} />
+              </Column>
             )}
-          </>
+          </Columns>
         )}
       </QueryView>
     </Screen>

@@ -3,12 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConversationList, ConversationPane } from "#blocks";
-import { EmptyState, Screen, SplitView } from "#components";
+import { ListDetailView, Screen } from "#components";
 import { useConversationsQuery } from "#hooks";
 import { useIsWideLayout } from "#styles";
 import { getConversationTarget, getPageItems } from "#utils";
-
-const LIST_WIDTH = 380;
 
 export function ConversationsScreen({ navigation }) {
   const { t } = useTranslation("messages");
@@ -26,29 +24,24 @@ export function ConversationsScreen({ navigation }) {
 
   return (
     <Screen title={t("title")} width="wide" isScrollable={false}>
-      {isSplit ? (
-        <SplitView
-          listWidth={LIST_WIDTH}
-          list={
-            <ConversationList
-              selectedId={selected?.id}
-              onSelect={setSelected}
-            />
-          }
-          detail={
-            selected ? (
-              <ConversationPane
-                key={selected.id}
-                target={getConversationTarget(selected)}
-              />
-            ) : (
-              <EmptyState icon={MessageSquare} title={t("list.noSelection")} />
-            )
-          }
-        />
-      ) : (
-        <ConversationList onSelect={openConversation} />
-      )}
+      <ListDetailView
+        isSplit={isSplit}
+        list={
+          <ConversationList
+            selectedId={isSplit && selected?.id}
+            onSelect={isSplit ? setSelected : openConversation}
+          />
+        }
+        emptyIcon={MessageSquare}
+        emptyTitle={t("list.noSelection")}
+      >
+        {selected && (
+          <ConversationPane
+            key={selected.id}
+            target={getConversationTarget(selected)}
+          />
+        )}
+      </ListDetailView>
     </Screen>
   );
 }

@@ -3,12 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { BookingDetail, RequestList } from "#blocks";
 import { ListDetailView, PaneFrame, Screen } from "#components";
+import { useFirstDefinedValue, useUpcomingBookingsQuery } from "#hooks";
 import { useIsWideLayout } from "#styles";
 
 export function RequestsScreen({ navigation, route }) {
   const { t } = useTranslation("requests");
   const isWideLayout = useIsWideLayout();
-  const selectedId = isWideLayout && route.params?.bookingId;
+  const nextBooking = useUpcomingBookingsQuery().data?.[0];
+  const defaultId = useFirstDefinedValue(nextBooking?.id);
+  const selectedId = isWideLayout && (route.params?.bookingId ?? defaultId);
 
   function openBooking(bookingId) {
     if (isWideLayout) navigation.setParams({ bookingId });

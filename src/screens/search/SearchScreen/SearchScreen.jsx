@@ -9,7 +9,13 @@ import {
   SearchControls,
   SearchResults,
 } from "#blocks";
-import { EmptyState, IconButton, QueryView, Screen } from "#components";
+import {
+  EmptyPane,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+} from "#components";
 import {
   useDoctorSearchQuery,
   useDoctorSelection,
@@ -40,10 +46,12 @@ export function SearchScreen({ navigation, route }) {
     navigation.setParams({ assessmentId: bookedAssessmentId });
   }
 
+  const Prompt = isWideLayout ? EmptyPane : EmptyState;
   const prompt = assessmentId ? (
     <QueryView query={assessmentQuery}>{() => null}</QueryView>
   ) : (
-    <EmptyState
+    <Prompt
+      tone="primary"
       icon={MapPin}
       title={t("prompt.title")}
       description={t("prompt.description")}
