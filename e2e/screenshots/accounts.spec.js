@@ -178,6 +178,15 @@ test("second factor setup", async ({ openApp }) => {
   );
 });
 
+test("required second factor", async ({ openApp }) => {
+  const { organisation, admin, amhp } = await createTeam({ doctorNames: [] });
+  await admin.api.patch(`/organisations/${organisation.id}`, {
+    isSecondFactorRequired: true,
+  });
+  const page = await openApp(amhp);
+  await captureAt(getField(page, "Password"), "second-factor-required");
+});
+
 test("second factor in use", async ({ openApp }) => {
   const doctor = await createDoctor();
   const secret = await enableSecondFactor(doctor);

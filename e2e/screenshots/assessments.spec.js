@@ -62,7 +62,6 @@ test("assessment beside the list", async ({ openApp }) => {
   const page = await openApp(await getSeededUser("AMHP"), "/assessments", {
     viewport: VIEWPORTS.desktop,
   });
-  await page.getByText("JM · MH-20417").click();
   await page.getByText("Dr Priya Nair").waitFor();
   await captureScreen(page, "assessments/split", { variantNames: ["1440"] });
 });

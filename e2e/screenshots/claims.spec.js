@@ -38,6 +38,13 @@ test("doctor's claims", async ({ openApp }) => {
   await getButton(page, /Rejected/).click();
   await getButton(page, "Edit and resubmit").waitFor();
   await captureScreen(page, "claims/detail-rejected");
+
+  await getButton(page, "Edit and resubmit").click();
+  await getMilesField(page).waitFor();
+  await captureScreen(page, "claims/editor-rejected");
+
+  await getButton(page, /^Paying organisation/).click();
+  await captureScreen(page, "claims/payer-options");
 });
 
 test("doctor's claims on a desktop", async ({ openApp }) => {
@@ -71,6 +78,10 @@ test("claim editor", async ({ openApp }) => {
   await getButton(page, "Submit claim").waitFor();
   await captureScreen(page, "claims/summary");
   await getButton(page, "Close").click();
+
+  await getButton(page, "Delete draft").click();
+  await captureScreen(page, "claims/delete-draft");
+  await getButton(page, "Cancel").click();
 
   await page.context().setOffline(true);
   await getButton(page, "Review claim").click();
@@ -147,6 +158,10 @@ test("settings", async ({ openApp }) => {
   });
   await getButton(page, "Change rates").waitFor();
   await captureScreen(page, "claims/settings");
+
+  await page.getByRole("switch", { name: "Digital forms" }).click();
+  await captureScreen(page, "claims/settings-confirm");
+  await getButton(page, "Cancel").click();
 
   await getButton(page, "Change rates").click();
   await captureScreen(page, "claims/rates");

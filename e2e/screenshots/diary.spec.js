@@ -72,6 +72,10 @@ test("adding a slot", async ({ openApp }) => {
   await page.getByRole("button", { name: "Use my current location" }).click();
   await page.getByText("Location is turned off for Tercet").waitFor();
   await captureScreen(page, "diary/add-slot-errors");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByText("Discard your changes?").waitFor();
+  await captureScreen(page, "diary/discard-prompt");
 });
 
 test("available now and an ending series", async ({ openApp }) => {

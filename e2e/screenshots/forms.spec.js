@@ -53,6 +53,13 @@ test("new form", async ({ openApp }) => {
   await captureWithText(page, "new-template", "Section 2 recommendation");
 });
 
+test("an assessment's forms", async ({ openApp }) => {
+  const { doctors, assessment } = await createBookedTeam();
+  await createDraft(doctors[0], assessment, "A4");
+  const page = await openApp(doctors[0], `/assessments/${assessment.id}/forms`);
+  await captureWithText(page, "assessment-list", "Section 2 recommendation");
+});
+
 test("recommendation steps", async ({ openApp }) => {
   const { doctors, assessment } = await createBookedTeam({
     doctorNames: LONG_NAMES,

@@ -49,8 +49,6 @@ test("request list", async ({ openApp }) => {
   await captureScreen(page, "requests/list");
 
   await page.setViewportSize(VIEWPORTS.desktop);
-  await page.getByText("Choose a booking").waitFor();
-  await page.getByRole("button", { name: /SE1 7EH/ }).click();
   await page.getByText("Dr Ben Carter").waitFor();
   await captureScreen(page, "requests/split", { variantNames: ["1440"] });
 });
@@ -74,6 +72,10 @@ test("open request", async ({ openApp }) => {
 
   await page.getByRole("button", { name: "Decline" }).click();
   await captureScreen(page, "requests/decline-sheet");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Accept with a note" }).click();
+  await captureScreen(page, "requests/accept-sheet");
 });
 
 test("accepted booking", async ({ openApp }) => {

@@ -6,14 +6,16 @@ import { VIEWPORTS } from "./settings";
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
 const LIGHT_MEDIA = { colorScheme: "light", contrast: "no-preference" };
-// The wide variant is last because the change of layout can remount a screen.
+// The wide variants are last because the change of layout can remount a screen.
 const VARIANTS = [
   { name: "light", viewport: VIEWPORTS.phone, isAudited: true },
   { name: "dark", viewport: VIEWPORTS.phone, media: { colorScheme: "dark" } },
   { name: "contrast", viewport: VIEWPORTS.phone, media: { contrast: "more" } },
   { name: "320", viewport: VIEWPORTS.smallPhone },
+  { name: "1024", viewport: VIEWPORTS.smallDesktop, isAudited: true },
   { name: "1440", viewport: VIEWPORTS.desktop, isAudited: true },
 ];
+const DEFAULT_VARIANT_NAMES = ["light", "dark", "contrast", "320", "1440"];
 
 function waitUntilPainted(page) {
   return page.evaluate(async () => {
@@ -39,13 +41,19 @@ async function expectNoAxeViolations(page, label) {
  * Saves screenshots/<name>.<variant>.png in each theme and width, and audits
  * the screen with axe.
  *
- * @param {{variantNames?: string[]}} [options] Limits the variants, for a state
- *   that exists in one layout only.
+ * @param {{variantNames?: string[]}} [options] Replaces the default variants, such
+ *   as for a state that exists in one layout only.
  */
-export async function captureScreen(page, name, { variantNames } = {}) {
+export async function captureScreen(
+  page,
+  name,
+  { variantNames = DEFAULT_VARIANT_NAMES } = {}
+) {
   const originalViewport = page.viewportSize();
+  // Otherwise the last element that was clicked keeps its hover style.
+  await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
-    if (variantNames && !variantNames.includes(variant.name)) continue;
+    if (!variantNames.includes(variant.name)) continue;
     const label = `${name}.${variant.name}`;
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ ...LIGHT_MEDIA, ...variant.media });

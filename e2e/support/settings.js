@@ -8,5 +8,6 @@ export const API_URL = process.env.E2E_API_URL ?? APP_URL;
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
+  smallDesktop: { width: 1024, height: 768 },
   desktop: { width: 1440, height: 900 },
 };
