@@ -2,8 +2,6 @@ import { readFileSync } from "node:fs";
 
 import { getButton } from "../support/locators";
 
-export * from "../support/locators";
-
 export const RECEIPT_PHOTO = {
   name: "parking.png",
   mimeType: "image/png",

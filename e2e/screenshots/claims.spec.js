@@ -5,9 +5,7 @@ import {
 } from "../claims/createClaims";
 import {
   attachFiles,
-  getButton,
   getMilesField,
-  getVisibleText,
   RECEIPT_PHOTO,
 } from "../claims/pageActions";
 import {
@@ -18,6 +16,7 @@ import {
   test,
   VIEWPORTS,
 } from "../support";
+import { getButton, getVisibleText } from "../support/locators";
 
 const PHONE_VARIANTS = { variantNames: ["light", "dark", "contrast", "320"] };
 const WIDE_VARIANT = { variantNames: ["1440"] };

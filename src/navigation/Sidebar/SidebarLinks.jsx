@@ -1,7 +1,15 @@
 import { useLinkProps } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Avatar, Badge, Column, Icon, Touchable } from "#components";
+import {
+  AppText,
+  Avatar,
+  Badge,
+  Column,
+  CountBadge,
+  Icon,
+  Touchable,
+} from "#components";
 import { useCurrentUser } from "#hooks";
 import { radii, sizes, spacing, useColors } from "#styles";
 import { formatUserName } from "#utils";
@@ -46,6 +54,33 @@ export function TabLink({ route, isSelected }) {
   );
 }
 
+export function RailLink({ route, isSelected }) {
+  const { icon, label, accessibleLabel, count } = useTabItem(route);
+  const color = isSelected ? "primary" : "textMuted";
+  return (
+    <SidebarLink
+      route={route}
+      isSelected={isSelected}
+      aria-label={accessibleLabel}
+      style={styles.railLink}
+    >
+      <Icon icon={icon} color={color} size={22} />
+      <AppText
+        variant="badge"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </AppText>
+      <View aria-hidden style={styles.railCount}>
+        <CountBadge count={count} />
+      </View>
+    </SidebarLink>
+  );
+}
+
 /** The Profile tab, shown as the user's name and organisation. */
 export function AccountLink({ route, isSelected }) {
   const user = useCurrentUser();
@@ -77,5 +112,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   label: { flex: 1 },
+  railLink: {
+    flexDirection: "column",
+    gap: spacing.xs,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  railCount: { position: "absolute", top: spacing.xs, left: "55%" },
   account: { marginTop: "auto", paddingVertical: spacing.sm },
 });

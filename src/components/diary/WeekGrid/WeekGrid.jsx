@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, useColors, useIsWideLayout } from "#styles";
 import {
@@ -18,12 +18,15 @@ import { EntryBlock } from "./EntryBlock";
 const AXIS_HOURS = ["00", "06", "12", "18"];
 const HOUR_HEIGHT = 9;
 const WIDE_HOUR_HEIGHT = 24;
+// In a narrower window, a time span does not fit across a day's track.
+const MIN_WINDOW_WIDTH_WITH_LABELS = 1400;
 
 /** The week of `selectedDate`. Its props go to each CalendarDay. */
 export function WeekGrid(dayProps) {
   const { selectedDate, nowMs } = dayProps;
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
+  const hasLabels = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_LABELS;
   const height =
     HOURS_PER_DAY * (isWideLayout ? WIDE_HOUR_HEIGHT : HOUR_HEIGHT);
   const today = toDateString(nowMs);
@@ -38,7 +41,7 @@ export function WeekGrid(dayProps) {
             key={entry.id}
             entry={entry}
             trackHeight={height}
-            hasLabel={isWideLayout}
+            hasLabel={hasLabels}
           />
         ))}
         {date === today && (

@@ -6,7 +6,7 @@ import { Screen, SplitView } from "#components";
 import { useDoctorClaims } from "#hooks";
 import { useIsWideLayout } from "#styles";
 
-const LIST_WIDTH = 420;
+const LIST_WIDTH = 400;
 
 export function DoctorClaimsScreen({ navigation }) {
   const { t } = useTranslation("claims");
