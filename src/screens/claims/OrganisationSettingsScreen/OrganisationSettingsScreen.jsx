@@ -1,5 +1,6 @@
 import Landmark from "lucide-react-native/icons/landmark";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { OrganisationRates, OrganisationToggles } from "#blocks";
 import {
@@ -8,19 +9,17 @@ import {
   ListCard,
   ListRow,
   QueryView,
-  Row,
   Screen,
   SectionHeader,
 } from "#components";
 import { useOrganisationSettingsQuery } from "#hooks";
-import { useIsWideLayout } from "#styles";
+import { spacing, useIsWideLayout } from "#styles";
 import { isPayingOrganisation, joinDetails } from "#utils";
 
 export function OrganisationSettingsScreen() {
   const { t } = useTranslation("claims");
   const isWideLayout = useIsWideLayout();
   const query = useOrganisationSettingsQuery();
-  const Columns = isWideLayout ? Row : Column;
 
   return (
     <Screen
@@ -30,7 +29,7 @@ export function OrganisationSettingsScreen() {
     >
       <QueryView query={query}>
         {(settings) => (
-          <Columns gap={isWideLayout ? "xl" : "md"} align="stretch">
+          <Column style={isWideLayout && styles.twoColumns}>
             <Column isFlexible={isWideLayout}>
               <SectionHeader title={t("assessments:fields.organisation")} />
               <ListCard>
@@ -51,9 +50,13 @@ export function OrganisationSettingsScreen() {
                 <OrganisationRates schedules={settings.rateSchedules} />
               </Column>
             )}
-          </Columns>
+          </Column>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  twoColumns: { flexDirection: "row", gap: spacing.xl },
+});
