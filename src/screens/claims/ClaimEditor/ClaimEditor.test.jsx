@@ -148,7 +148,8 @@ test("deletes a synced draft whose edit was refused", async () => {
 
   await userEvent.press(screen.getByText("Delete draft"));
 
-  await waitFor(() => expect(server.getCalls("deleteClaim")).toHaveLength(1));
+  await screen.findByText("Draft deleted");
+  expect(server.getCalls("deleteClaim")).toHaveLength(1);
 });
 
 test("replaces a draft that was refused on sync with its correction", async () => {
