@@ -24,12 +24,6 @@ function useFormMutation(mutationFn) {
   });
 }
 
-async function confirmAndSignForm({ form, password, ...signature }) {
-  const { confirmationToken } = await confirmSignerIdentity(form.id, password);
-  if (form.status === "draft") await shareForm(form.id);
-  return signForm(form.id, { ...signature, confirmationToken });
-}
-
 export const useCreateFormMutation = () => useFormMutation(createForm);
 export const useShareFormMutation = () => useFormMutation(shareForm);
 export const useVoidFormMutation = () => useFormMutation(voidForm);
@@ -37,7 +31,20 @@ export const useCreateCorrectedCopyMutation = () =>
   useFormMutation(createCorrectedCopy);
 
 /** Confirms the password, shares the form if it is a draft, and signs it. */
-export const useSignFormMutation = () => useFormMutation(confirmAndSignForm);
+export function useSignFormMutation() {
+  const queryClient = useQueryClient();
+  return useFormMutation(async ({ form, password, ...signature }) => {
+    const { confirmationToken } = await confirmSignerIdentity(
+      form.id,
+      password
+    );
+    if (form.status === "draft") {
+      // Cached at once, so that a retry of the signature does not share again.
+      cacheForm(queryClient, await shareForm(form.id));
+    }
+    return signForm(form.id, { ...signature, confirmationToken });
+  });
+}
 
 export function useExportFormMutation() {
   return useMutation({ mutationFn: exportFormPdf });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -84,6 +84,21 @@ test("shares and signs a draft in one step with a typed name", async () => {
   expect(server.getCalls("shareForm")).toHaveLength(1);
   const [{ body }] = server.getCalls("signForm");
   expect([body.typedName, body.strokes]).toEqual(["Priya Nair", undefined]);
+});
+
+test("retries a failed signature without sharing the draft again", async () => {
+  const { server } = await openSigningSheet({ status: "draft" });
+  const outage = { status: 503, code: "database_unavailable" };
+  server.setError("signForm", outage);
+  server.setError("getForm", outage);
+  await drawSignature();
+  await pressControl("Sign form");
+  await screen.findByText(/^Tercet is unavailable/);
+
+  await pressControl("Sign form");
+
+  await waitFor(() => expect(server.getCalls("signForm")).toHaveLength(2));
+  expect(server.getCalls("shareForm")).toHaveLength(1);
 });
 
 test("refuses an empty drawing before it sends the password", async () => {
