@@ -194,3 +194,18 @@ test("a slot can be added by keyboard alone", async ({ openApp }) => {
     page.getByRole("button", { name: /BR1 4NF.*Available/ })
   ).toBeVisible();
 });
+
+test("cancelling leave restores the slot that it cleared", async ({
+  openApp,
+}) => {
+  const page = await openEmptyDiary(openApp, await createDoctor());
+  await addSlot(page);
+  await page.getByRole("button", { name: "Clear days for leave" }).click();
+  await page.getByRole("button", { name: "Clear these days" }).click();
+  await page.getByRole("button", { name: /Leave$/ }).click();
+
+  await page.getByRole("button", { name: "Cancel leave" }).click();
+
+  await expect(page.getByRole("button", { name: /09:00–17:00/ })).toBeVisible();
+  await expect(page.getByRole("radio", { name: /on leave/ })).toBeHidden();
+});

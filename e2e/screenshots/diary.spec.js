@@ -40,6 +40,18 @@ test("diary views", async ({ openApp }) => {
   await captureScreen(page, "diary/leave");
 });
 
+test("leave", async ({ openApp }) => {
+  const page = await openApp(await createDoctor(), "/diary");
+  await page.getByRole("button", { name: "Clear days for leave" }).click();
+  await page.getByRole("button", { name: "Clear these days" }).click();
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
+  await captureScreen(page, "diary/week-with-leave");
+
+  await page.getByRole("tab", { name: "Month" }).click();
+  await page.getByRole("button", { name: /Leave$/ }).click();
+  await captureScreen(page, "diary/cancel-leave");
+});
+
 test("editing a slot", async ({ openApp }) => {
   const page = await openApp(await getSeededUser("Doctor"), "/diary");
   await page

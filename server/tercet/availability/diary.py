@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, select
 
 from tercet.audit.service import record_audit_entry
 from tercet.availability.intervals import Interval
-from tercet.availability.models import MAX_SLOT_DURATION, AvailabilitySlot
+from tercet.availability.models import MAX_SLOT_DURATION, AvailabilitySlot, LeavePeriod
 from tercet.core.errors import NotFoundError
 from tercet.core.transaction import Transaction
 from tercet.users.models import DoctorProfile
@@ -69,6 +69,22 @@ async def fetch_overlapping_slots(
         )
     )
     return list(slots)
+
+
+async def fetch_occupied_intervals(
+    transaction: Transaction, doctor_id: UUID, start: datetime
+) -> list[Interval]:
+    """Fetch the planned slots and leave periods that end after `start`."""
+    planned_slots = select(AvailabilitySlot.start, AvailabilitySlot.end).where(
+        AvailabilitySlot.doctor_id == doctor_id,
+        ~AvailabilitySlot.is_available_now,
+        match_slots_ending_after(start),
+    )
+    leave_periods = select(LeavePeriod.start, LeavePeriod.end).where(
+        LeavePeriod.doctor_id == doctor_id, LeavePeriod.end > start
+    )
+    rows = await transaction.session.execute(planned_slots.union_all(leave_periods))
+    return [Interval(*row) for row in rows]
 
 
 async def fetch_series(

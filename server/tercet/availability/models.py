@@ -1,8 +1,9 @@
 from datetime import date, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text, true
-from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tercet.core.database import Base, UuidPrimaryKey
@@ -64,6 +65,8 @@ class LeavePeriod(Base):
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     start: Mapped[datetime]
     end: Mapped[datetime]
+    # Snapshots of the planned slots that it deleted or shortened.
+    cleared_slots: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
 
 
 class ApprovalReminder(Base):

@@ -7,6 +7,7 @@ from tercet.auth.dependencies import Doctor
 from tercet.availability import leave, live_location, series, slots
 from tercet.availability.schemas import (
     LeaveRequest,
+    LeaveResponse,
     LiveLocationRequest,
     SeriesExtensionRequest,
     SlotCreateRequest,
@@ -45,7 +46,7 @@ async def create_slots(
 async def clear_slots(
     transaction: RequestTransaction, doctor: Doctor, body: LeaveRequest
 ) -> None:
-    """Remove the caller's availability on a range of days. Bookings stay."""
+    """Record leave, which removes the availability on its days. Bookings stay."""
     await leave.clear_date_range(transaction, doctor, body)
 
 
@@ -80,6 +81,22 @@ async def extend_series(
 ) -> Page[SlotResponse]:
     """Add 12 weeks to a series. A 409 is `slot_not_recurring` or `series_blocked`."""
     return await series.extend_series(transaction, doctor, slot_id, body.occurrence_ids)
+
+
+@router.get("/leave-periods")
+async def list_leave_periods(
+    transaction: RequestTransaction, doctor: Doctor, page: PageQuery
+) -> Page[LeaveResponse]:
+    """List the caller's leave, earliest first."""
+    return await leave.list_leave_periods(transaction, doctor, page)
+
+
+@router.delete("/leave-periods/{leave_id}", status_code=204)
+async def cancel_leave(
+    transaction: RequestTransaction, doctor: Doctor, leave_id: UUID
+) -> None:
+    """Delete the leave and restore the slots that it removed."""
+    await leave.cancel_leave(transaction, doctor, leave_id)
 
 
 @router.put("/me/location", status_code=204)

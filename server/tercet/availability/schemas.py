@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -64,6 +64,7 @@ class SeriesExtensionRequest(RequestModel):
 
 
 class LeaveRequest(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
     start_date: CalendarDate
     end_date: CalendarDate = Field(description="Inclusive.")
 
@@ -85,3 +86,9 @@ class SlotResponse(ResponseModel):
     recurrence_group_id: UUID | None
     note: str | None
     version: int
+
+
+class LeaveResponse(ResponseModel):
+    id: UUID
+    start: datetime
+    end: datetime

@@ -1,16 +1,16 @@
 """Extends a weekly series."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from tercet.availability.diary import (
+    fetch_occupied_intervals,
     fetch_series,
     get_interval,
     lock_slot,
-    match_slots_ending_after,
     record_diary_change,
 )
 from tercet.availability.intervals import (
@@ -20,6 +20,7 @@ from tercet.availability.intervals import (
     count_days_between,
     shift_interval,
 )
+from tercet.availability.leave import build_cleared_slots
 from tercet.availability.models import AvailabilitySlot, LeavePeriod
 from tercet.availability.schemas import SlotResponse
 from tercet.availability.slots import generate_slot_ids, insert_slots
@@ -45,20 +46,25 @@ def repeat_last_week(
     ]
 
 
-async def fetch_occupied_intervals(
-    transaction: Transaction, doctor_id: UUID, start: datetime
-) -> list[Interval]:
-    """Fetch the planned slots and leave periods that end after `start`."""
-    planned_slots = select(AvailabilitySlot.start, AvailabilitySlot.end).where(
-        AvailabilitySlot.doctor_id == doctor_id,
-        ~AvailabilitySlot.is_available_now,
-        match_slots_ending_after(start),
+async def merge_cleared_slots(
+    transaction: Transaction, series: Sequence[AvailabilitySlot]
+) -> list[AvailabilitySlot]:
+    """Return `series` without the gaps that leave made in its last week."""
+    last_slot = series[-1]
+    leave_periods = await transaction.session.scalars(
+        select(LeavePeriod).where(
+            LeavePeriod.doctor_id == last_slot.doctor_id,
+            LeavePeriod.end > last_slot.start - timedelta(weeks=1),
+        )
     )
-    leave_periods = select(LeavePeriod.start, LeavePeriod.end).where(
-        LeavePeriod.doctor_id == doctor_id, LeavePeriod.end > start
-    )
-    rows = await transaction.session.execute(planned_slots.union_all(leave_periods))
-    return [Interval(*row) for row in rows]
+    slots_by_id = {slot.id: slot for slot in series} | {
+        slot.id: slot
+        for leave in leave_periods
+        for slot in build_cleared_slots(leave)
+        if slot.recurrence_group_id == last_slot.recurrence_group_id
+        and slot.start <= last_slot.start
+    }
+    return sorted(slots_by_id.values(), key=get_interval)
 
 
 async def extend_series(
@@ -74,6 +80,7 @@ async def extend_series(
     series = await fetch_series(transaction, target, target.start - timedelta(weeks=1))
     if any(slot.id in occurrence_ids for slot in series):
         raise ConflictError("duplicate_slot_id", "occurrenceIds must be new ids")
+    series = await merge_cleared_slots(transaction, series)
     occupied = await fetch_occupied_intervals(transaction, doctor.id, series[-1].start)
 
     slots = []

@@ -8,6 +8,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.exc import IntegrityError
 
 from tercet.availability.diary import (
+    fetch_occupied_intervals,
     fetch_overlapping_slots,
     fetch_series,
     get_interval,
@@ -148,6 +149,19 @@ async def fetch_created_slots(
     return await fetch_slots_in_scope(transaction, slot, SlotScope.THIS_AND_LATER)
 
 
+async def exclude_leave_occurrences(
+    transaction: Transaction, series: Sequence[AvailabilitySlot]
+) -> list[AvailabilitySlot]:
+    """Keep the first slot, which the doctor chose, and the repeats outside leave."""
+    first, *repeats = series
+    occupied = await fetch_occupied_intervals(transaction, first.doctor_id, first.start)
+    return [first] + [
+        slot
+        for slot in repeats
+        if not any(map(get_interval(slot).overlaps_interval, occupied))
+    ]
+
+
 async def create_slots(
     transaction: Transaction, doctor: Principal, request: SlotCreateRequest
 ) -> Page[SlotResponse]:
@@ -187,6 +201,8 @@ async def create_slots(
         )
         for interval in intervals
     ]
+    if group_id is not None:
+        slots = await exclude_leave_occurrences(transaction, slots)
     record_diary_change(
         transaction, doctor, "slot.created", slots[0].id, count=len(slots)
     )

@@ -23,7 +23,7 @@ from tests.factories.claims import create_claim, create_rate_schedule
 from tests.factories.forms import TODAY, build_recommendation_fields
 from tests.factories.notifications import create_notification
 from tests.factories.rows import save_row
-from tests.factories.slots import create_slot
+from tests.factories.slots import create_leave, create_slot
 from tests.factories.users import (
     PASSWORD,
     create_admin,
@@ -129,7 +129,12 @@ async def create_diary(api):
     }
     series = await send_setup_request(api, "doctor", "POST", "/slots", json=body)
     notification = await create_notification(api.session, api.users["doctor"])
-    return {"slot_id": series["items"][0]["id"], "notification_id": notification.id}
+    leave = await create_leave(api.session, api.users["doctor"])
+    return {
+        "slot_id": series["items"][0]["id"],
+        "leave_id": leave.id,
+        "notification_id": notification.id,
+    }
 
 
 async def create_assessments(api):

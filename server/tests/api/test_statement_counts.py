@@ -16,7 +16,7 @@ from tests.factories.forms import create_form
 from tests.factories.notifications import create_notification
 from tests.factories.rows import save_row
 from tests.factories.search import create_available_doctor
-from tests.factories.slots import create_slot
+from tests.factories.slots import create_leave, create_slot
 from tests.factories.users import create_organisation
 from tests.fakes import START_TIME
 
@@ -52,6 +52,7 @@ async def add_assessment_rows(api, index):
     session, doctor, amhp = api.session, api.users["doctor"], api.users["amhp"]
     await create_available_doctor(session, organisation=api.organisation)
     await create_slot(session, doctor, START_TIME + timedelta(days=10, hours=8 * index))
+    await create_leave(session, doctor)
     await create_assessment(session, api.users["colleague_amhp"])
     await create_completed_assessment(session, amhp, [doctor])
     claimed = await create_completed_assessment(session, amhp, [doctor])

@@ -37,6 +37,22 @@ async def test_extension_skips_leave(client, create_slot_ids):
     assert response.json()["items"][0]["start"] == "2027-02-10T09:00:00Z"
 
 
+async def test_extension_repeats_slots_that_leave_removed_from_the_last_week(
+    client, create_slot_ids
+):
+    slot_ids = await create_slot_ids(
+        "2027-01-18T20:00Z", "2027-01-19T08:00Z", weekdays=[1, 3, 5]
+    )
+    leave = {"startDate": "2027-01-19", "endDate": "2027-01-21"}
+    await client.post("/slots/clear", json=leave)
+
+    response = await extend_series(client, slot_ids[-1])
+
+    assert [slot["end"] for slot in response.json()["items"][:3]] == [
+        f"2027-01-{day}T08:00:00Z" for day in (26, 28, 30)
+    ]
+
+
 async def test_extension_with_no_free_week_is_a_conflict(client, create_slot_ids):
     slot_ids = await create_slot_ids(occurrenceCount=2)
     await create_slot_ids("2027-01-27T12:00Z", "2027-01-27T13:00Z", occurrenceCount=12)

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
 import {
+  buildCancelLeaveRequest,
   buildClearSlotsRequest,
   buildCreateSlotsRequest,
   buildDeleteSlotRequest,
@@ -11,7 +12,7 @@ import {
 import {
   expandRecurrence,
   formatDate,
-  formatDateSpan,
+  formatLeaveDates,
   formatTimeSpan,
   getDatesInterval,
   getSeries,
@@ -23,6 +24,7 @@ import {
 } from "#utils";
 
 import { useOutboxMutation } from "../shell";
+import { LEAVE_ENTITY } from "./useLeavePeriods";
 import { SLOT_ENTITY, slotKeys, useSlotsQuery } from "./useSlots";
 
 const assignId = (record) => ({ ...record, id: uuid.v4() });
@@ -128,15 +130,28 @@ export function useExtendSeriesMutation() {
 }
 
 export function useClearSlotsMutation() {
-  return useDiaryMutation(({ startDate, endDate }, slots) => ({
-    operation: "update",
-    // The first record stands for the leave, whose dates may hold no slot.
-    records: [
-      { id: uuid.v4() },
-      ...predictClearedSlots(slots, getDatesInterval(startDate, endDate)),
-    ],
-    request: buildClearSlotsRequest({ startDate, endDate }),
-    titleKey: "leave.title",
-    subtitle: formatDateSpan(startDate, endDate),
+  return useDiaryMutation(({ startDate, endDate }, slots) => {
+    const leave = assignId(getDatesInterval(startDate, endDate));
+    return {
+      operation: "update",
+      records: [
+        { ...leave, isLeave: true },
+        ...predictClearedSlots(slots, leave),
+      ],
+      request: buildClearSlotsRequest({ id: leave.id, startDate, endDate }),
+      titleKey: "leave.title",
+      subtitle: formatLeaveDates(leave),
+    };
+  });
+}
+
+export function useCancelLeaveMutation() {
+  return useDiaryMutation(({ leave }) => ({
+    entity: LEAVE_ENTITY,
+    operation: "delete",
+    records: [{ id: leave.id }],
+    request: buildCancelLeaveRequest(leave.id),
+    titleKey: "leave.cancel",
+    subtitle: formatLeaveDates(leave),
   }));
 }

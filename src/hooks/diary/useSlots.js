@@ -6,6 +6,7 @@ import {
   addDays,
   compareByStart,
   findAvailableNowSlot,
+  MINUTE_MS,
   toDateString,
   toInstant,
 } from "#utils";
@@ -20,6 +21,7 @@ export const slotKeys = {
   // Has no date in it, so that an offline start on a later day finds the cache.
   current: ["slots", "current"],
   history: (from) => ["slots", "history", from],
+  leave: ["slots", "leave"],
 };
 
 // Covers the first week of the current month's grid.
@@ -61,7 +63,7 @@ export function useSlotsQuery(from) {
 }
 
 export function useAvailableNowSlot() {
-  return findAvailableNowSlot(useSlotsQuery().data ?? [], useNow());
+  return findAvailableNowSlot(useSlotsQuery().data ?? [], useNow(MINUTE_MS));
 }
 
 /** Returns the postcode that a new slot starts with. */

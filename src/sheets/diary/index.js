@@ -1,4 +1,5 @@
 export * from "./AvailableNowSheet";
+export * from "./CancelLeaveSheet";
 export * from "./ExtendSeriesButton";
 export * from "./LeaveSheet";
 export * from "./SlotSheet";

@@ -1,9 +1,15 @@
-/** An entry is an interval of the diary that holds a `slot` or a `booking`. */
+/** An entry is an interval of the diary with a `slot`, a `booking` or `leave`. */
 
 import { i18n } from "#locales";
 
-import { countCalendarDays, formatTime, toLondonTime } from "../time";
-import { getDatesInterval } from "./calendar";
+import {
+  addDays,
+  countCalendarDays,
+  formatTime,
+  toDateString,
+  toLondonTime,
+} from "../time";
+import { formatDateSpan, getDatesInterval } from "./calendar";
 
 export const HOURS_PER_DAY = 24;
 
@@ -19,8 +25,9 @@ export function filterOverlapping(intervals, { start, end }) {
   );
 }
 
-export function createDiaryEntries(slots, bookings) {
+export function createDiaryEntries(leavePeriods, slots, bookings) {
   return [
+    ...leavePeriods.map((leave) => ({ ...leave, leave })),
     ...slots.map((slot) => ({
       id: slot.id,
       start: slot.start,
@@ -58,16 +65,26 @@ export function getDayEntries(entries, date) {
   });
 }
 
-export function getEntryTone({ slot }) {
-  if (!slot) return "primary";
-  if (slot.syncStatus)
-    return slot.syncStatus === "failed" ? "danger" : "warning";
+export function getEntryTone({ slot, leave }) {
+  const syncStatus = (slot ?? leave)?.syncStatus;
+  if (syncStatus) return syncStatus === "failed" ? "danger" : "warning";
+  if (!slot) return leave ? "neutral" : "primary";
   return slot.isAvailableNow ? "success" : "accent";
 }
 
 /** "09:00–17:00" */
 export function formatTimeSpan({ start, end }) {
   return `${formatTime(start)}–${formatTime(end)}`;
+}
+
+/** "09:00–17:00" or "Leave" */
+export function formatEntryLabel(entry) {
+  return entry.leave ? i18n.t("diary:leave.label") : formatTimeSpan(entry);
+}
+
+/** "11–17 Jan" */
+export function formatLeaveDates({ start, end }) {
+  return formatDateSpan(toDateString(start), addDays(toDateString(end), -1));
 }
 
 /** "Until 20:00" or "Until 02:00 tomorrow" */

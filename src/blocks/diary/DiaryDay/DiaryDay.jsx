@@ -17,7 +17,7 @@ import {
   SectionHeader,
 } from "#components";
 import { useNow, useOutboxItems } from "#hooks";
-import { SlotSheet } from "#sheets";
+import { CancelLeaveSheet, SlotSheet } from "#sheets";
 import { radii } from "#styles";
 import {
   formatWeekdayAndDate,
@@ -26,30 +26,33 @@ import {
   toDateString,
 } from "#utils";
 
-/** The slots and bookings on `date`. A slot can be added before `query` loads. */
+/** The diary's entries on `date`. A slot can be added before `query` loads. */
 export function DiaryDay({ date, query, onSelectDate }) {
   const { t } = useTranslation("diary");
   const navigation = useNavigation();
   const nowMs = useNow(MINUTE_MS);
   const outboxItems = useOutboxItems();
   const [sheetProps, setSheetProps] = useState(null);
+  const [leaveToCancel, setLeaveToCancel] = useState(null);
   const dateText = formatWeekdayAndDate(date);
 
-  function openEntry({ slot, booking }) {
+  function openEntry({ id, slot, booking, leave }) {
     if (booking) {
       navigation.navigate("Booking", { bookingId: booking.id });
       return;
     }
     const failedItem = outboxItems.find(
       ({ status, records }) =>
-        status === "failed" && records.some(({ id }) => id === slot.id)
+        status === "failed" && records.some((record) => record.id === id)
     );
-    if (!failedItem) {
-      setSheetProps({ slot });
-    } else if (failedItem.editRoute) {
+    if (failedItem?.editRoute) {
       navigation.setParams(failedItem.editRoute.params);
-    } else {
+    } else if (failedItem) {
       navigation.navigate("Outbox");
+    } else if (leave) {
+      setLeaveToCancel(leave);
+    } else {
+      setSheetProps({ slot });
     }
   }
 
@@ -81,6 +84,12 @@ export function DiaryDay({ date, query, onSelectDate }) {
       )}
       {query.data && query.areBookingsMissing && (
         <Banner tone="warning" message={t("day.bookingsFailed")} />
+      )}
+      {leaveToCancel && (
+        <CancelLeaveSheet
+          leave={leaveToCancel}
+          onClose={() => setLeaveToCancel(null)}
+        />
       )}
       {sheetProps && (
         <SlotSheet

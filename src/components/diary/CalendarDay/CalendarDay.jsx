@@ -12,6 +12,11 @@ import {
 import { Touchable } from "../../buttons/Touchable";
 import { AppText } from "../../texts/AppText";
 
+function getLabelKey({ slot, leave }) {
+  if (leave) return "calendar.leaveLabel";
+  return slot ? "calendar.slotLabel" : "calendar.bookingLabel";
+}
+
 /**
  * A selectable day of a grid. `children(dayEntries)` draws the day's entries,
  * which the accessible name lists in words.
@@ -31,9 +36,7 @@ export function CalendarDay({
   const isToday = date === toDateString(nowMs);
   const dayEntries = getDayEntries(entries, date);
   const entryLabels = dayEntries.map((entry) =>
-    t(entry.slot ? "calendar.slotLabel" : "calendar.bookingLabel", {
-      times: formatTimeSpan(entry),
-    })
+    t(getLabelKey(entry), { times: formatTimeSpan(entry) })
   );
   const unselectedColor = isMuted ? "textMuted" : "text";
 

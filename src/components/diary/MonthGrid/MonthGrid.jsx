@@ -8,7 +8,7 @@ import {
   useIsWideLayout,
 } from "#styles";
 import {
-  formatTimeSpan,
+  formatEntryLabel,
   getEntryTone,
   getMonthWeeks,
   isSameMonth,
@@ -57,14 +57,14 @@ function EntryBadges({ entries }) {
         <Badge
           key={entry.id}
           tone={getEntryTone(entry)}
-          label={formatTimeSpan(entry)}
+          label={formatEntryLabel(entry)}
         />
       ))}
     </Column>
   );
 }
 
-/** A horizontal 24-hour track, with a bar for a slot and a dot for a booking. */
+/** A 24-hour track: a bar for a slot, a dot for a booking, an outline for leave. */
 function DayTrack({ entries }) {
   const colors = useColors();
   return (
@@ -87,6 +87,7 @@ function DayTrack({ entries }) {
               borderColor: colors.surface,
             },
             entry.booking && styles.dot,
+            entry.leave && [styles.outline, { borderColor: colors.textMuted }],
           ]}
         />
       ))}
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
     height: 6,
     borderRadius: radii.round,
   },
+  outline: { borderWidth: 1, backgroundColor: "transparent" },
   dot: {
     top: -3,
     zIndex: 1,

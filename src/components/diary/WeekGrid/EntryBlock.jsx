@@ -1,17 +1,19 @@
+import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { StyleSheet, View } from "react-native";
 
 import { getToneTokens, radii, spacing, useColors } from "#styles";
-import { formatTimeSpan, getEntryTone } from "#utils";
+import { formatEntryLabel, getEntryTone } from "#utils";
 
+import { Icon } from "../../icons/Icon";
 import { AppText } from "../../texts/AppText";
 
 const MIN_HEIGHT = 6;
 const MIN_LABELLED_HEIGHT = 24;
 
-/** An outlined slot or a filled booking, placed on a day's track. */
+/** An outlined slot or leave, or a filled booking, placed on a day's track. */
 export function EntryBlock({ entry, trackHeight, hasLabel }) {
   const colors = useColors();
-  const { slot, startFraction, endFraction } = entry;
+  const { slot, booking, leave, startFraction, endFraction } = entry;
   const { foreground, background } = getToneTokens(getEntryTone(entry));
   const height = Math.max(
     MIN_HEIGHT,
@@ -22,25 +24,27 @@ export function EntryBlock({ entry, trackHeight, hasLabel }) {
     <View
       style={[
         styles.block,
-        !slot && styles.booking,
+        booking && styles.booking,
+        leave && styles.leave,
         slot?.isAvailableNow && styles.availableNow,
         slot?.syncStatus && styles.unsynced,
         {
           top: Math.min(trackHeight * startFraction, trackHeight - height),
           height,
           borderColor: colors[foreground],
-          backgroundColor: colors[slot ? background : foreground],
+          backgroundColor: colors[booking ? foreground : background],
         },
       ]}
     >
+      {leave && <Icon icon={CalendarOff} color={foreground} size={16} />}
       {hasLabel && height >= MIN_LABELLED_HEIGHT && (
         <AppText
           isTabular
           variant="badge"
-          color={slot ? foreground : "onPrimary"}
+          color={booking ? "onPrimary" : foreground}
           style={styles.label}
         >
-          {formatTimeSpan(entry)}
+          {formatEntryLabel(entry)}
         </AppText>
       )}
     </View>
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
   },
   availableNow: { zIndex: 1 },
   booking: { left: 3, right: 3, zIndex: 2, borderRadius: spacing.xs },
+  leave: { alignItems: "center", justifyContent: "center" },
   unsynced: { borderStyle: "dashed" },
   label: { padding: spacing.xs },
 });

@@ -239,8 +239,26 @@ describe("changing slots", () => {
       body: { occurrenceIds: Array(12).fill(expect.any(String)) },
     });
   });
+});
 
-  test("leave that is queued offline clears and shortens slots at once", async () => {
+describe("leave", () => {
+  test("it is cancelled from one of its days", async () => {
+    const server = createDiaryServer();
+    const [leave] = server.addRecords("/leave-periods", [
+      { start: "2027-01-11T00:00:00Z", end: "2027-01-14T00:00:00Z" },
+    ]);
+    await renderDiary(server);
+    await pressButton(/11–13 Jan/);
+
+    await pressButton("Cancel leave");
+
+    await waitForCall(server, "cancelLeave", {
+      params: { leave_id: leave.id },
+    });
+    expect(await screen.findByText(/No availability yet/)).toBeVisible();
+  });
+
+  test("queued offline, it clears and shortens slots at once", async () => {
     const overnightSlot = buildSlot(11, { end: "2027-01-12T08:00:00Z" });
     await renderDiary(createDiaryServer([overnightSlot, buildSlot(12)]));
     await setIsOffline(true);
@@ -249,7 +267,7 @@ describe("changing slots", () => {
     await pressButton("Clear these days");
 
     expect(
-      await screen.findByRole("radio", { name: "Tuesday 12 January" })
+      await screen.findByRole("radio", { name: "Tuesday 12 January, on leave" })
     ).toBeVisible();
     expect(
       screen.getByRole("radio", {

@@ -1,5 +1,5 @@
 import { apiClient } from "../client";
-import { fetchAllPages } from "./fetchAllPages";
+import { fetchAllPages } from "../fetchAllPages";
 
 /** @typedef {import("../schema").components["schemas"]} Schemas */
 

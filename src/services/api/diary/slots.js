@@ -1,25 +1,14 @@
-import { apiClient } from "../client";
+import { fetchAllPages } from "../fetchAllPages";
 
 /** @typedef {import("../schema").components["schemas"]} Schemas */
-
-const PAGE_SIZE = 200;
 
 /**
  * Fetches every slot that ends after the instant `from`.
  *
  * @returns {Promise<Schemas["SlotResponse"][]>}
  */
-export async function listAllSlots(from) {
-  const slots = [];
-  let cursor;
-  do {
-    const page = await apiClient.get("/slots", {
-      params: { from, cursor, limit: PAGE_SIZE },
-    });
-    slots.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return slots;
+export function listAllSlots(from) {
+  return fetchAllPages("/slots", { from });
 }
 
 /** @param {Schemas["SlotCreateRequest"]} data */
@@ -45,4 +34,13 @@ export function buildExtendSeriesRequest(slotId, data) {
 /** @param {Schemas["LeaveRequest"]} data */
 export function buildClearSlotsRequest(data) {
   return { method: "post", url: "/slots/clear", data };
+}
+
+/** @returns {Promise<Schemas["LeaveResponse"][]>} */
+export function listAllLeavePeriods() {
+  return fetchAllPages("/leave-periods");
+}
+
+export function buildCancelLeaveRequest(leaveId) {
+  return { method: "delete", url: `/leave-periods/${leaveId}` };
 }

@@ -1,4 +1,4 @@
-import { apiClient } from "../client";
+import { apiClient } from "./client";
 
 const MAX_PAGE_SIZE = 200;
 

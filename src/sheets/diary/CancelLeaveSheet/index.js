@@ -1,0 +1,1 @@
+export { CancelLeaveSheet } from "./CancelLeaveSheet";
