@@ -1,5 +1,7 @@
 """The production entry: the application with its real dependencies."""
 
+import gc
+
 from fastapi import FastAPI
 
 from tercet.core.clock import SystemClock
@@ -21,9 +23,12 @@ def load_configured_wording(settings: Settings) -> FormWording:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(
+    app = create_app(
         settings=settings,
         clock=SystemClock(),
         mailer=SmtpMailer(settings),
         form_wording=load_configured_wording(settings),
     )
+    # Start-up objects never become garbage, and rescanning them pauses every request.
+    gc.freeze()
+    return app

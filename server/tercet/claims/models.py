@@ -51,9 +51,14 @@ class Claim(Base):
         CheckConstraint(
             "total_pence = fee_pence + mileage_pence + expenses_pence", name="total"
         ),
-        # Each sort order of the inbox, within one queue and across all of them.
+        # Each sort order of the inbox, within one queue and across all of them. The
+        # trailing dates let a filtered list skip rows without reading them.
         *(
-            Index(None, *prefix, sort_column, "number")
+            Index(
+                None,
+                *prefix,
+                *dict.fromkeys([sort_column, "number", "paid_on", "assessed_at"]),
+            )
             for prefix in [("paying_org_id", "queue"), ("paying_org_id",)]
             for sort_column in INBOX_SORT_COLUMN_NAMES
         ),

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Select, bindparam, select, union_all
 
 from tercet.assessments.models import Assessment
 from tercet.audit.service import record_audit_entry
@@ -71,25 +72,39 @@ class FormContext:
         return expiry_date is not None and expiry_date >= self.today
 
 
-async def load_form_users(
-    transaction: Transaction, assessment: Assessment, signer_ids: Sequence[UUID]
-) -> dict[UUID, FormUser]:
+def build_form_users_statement() -> Select[*tuple[Any, ...]]:
     doctor_ids = select(Booking.doctor_id).where(
-        Booking.assessment_id == assessment.id, IS_PARTICIPANT_BOOKING
+        Booking.assessment_id == bindparam("assessment_id"), IS_PARTICIPANT_BOOKING
     )
-    other_ids = select(User.id).where(User.id.in_([assessment.amhp_id, *signer_ids]))
-    rows = await transaction.session.execute(
+    other_ids = select(User.id).where(User.id.in_(bindparam("other_ids")))
+    return (
         select(
             User.id,
             User.name,
             User.role,
             DoctorProfile.s12_expiry_date,
-            (User.id == assessment.amhp_id) | User.id.in_(doctor_ids),
+            (User.id == bindparam("amhp_id")) | User.id.in_(doctor_ids),
             build_forms_enabled_condition(User.id),
         )
         .outerjoin(DoctorProfile, DoctorProfile.user_id == User.id)
         .where(User.id.in_(union_all(doctor_ids, other_ids.correlate(None))))
         .order_by(User.role, User.name)
+    )
+
+
+FORM_USERS_STATEMENT = build_form_users_statement()
+
+
+async def load_form_users(
+    transaction: Transaction, assessment: Assessment, signer_ids: Sequence[UUID]
+) -> dict[UUID, FormUser]:
+    rows = await transaction.session.execute(
+        FORM_USERS_STATEMENT,
+        {
+            "assessment_id": assessment.id,
+            "amhp_id": assessment.amhp_id,
+            "other_ids": [assessment.amhp_id, *signer_ids],
+        },
     )
     return {row.id: FormUser(*row) for row in rows}
 

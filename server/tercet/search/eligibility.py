@@ -48,8 +48,8 @@ DegreesExpression = SQLColumnExpression[Any]
 
 IS_VERIFIED = User.status == UserStatus.VERIFIED
 MATCHES_FILTERS = and_(
-    DoctorProfile.expertise.contains(EXPERTISE),
-    DoctorProfile.languages.contains(LANGUAGES),
+    or_(EXPERTISE.is_(None), DoctorProfile.expertise.contains(EXPERTISE)),
+    or_(LANGUAGES.is_(None), DoctorProfile.languages.contains(LANGUAGES)),
     or_(GENDER.is_(None), DoctorProfile.gender == GENDER),
 )
 

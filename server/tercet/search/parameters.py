@@ -109,8 +109,9 @@ def bind_area(origin: PostcodeLookupResult, radius_miles: float) -> Parameters:
 
 
 def bind_filters(criteria: DoctorSearchCriteria) -> Parameters:
+    """Bind null for an unused filter. An empty array would scan the whole index."""
     return {
-        EXPERTISE.key: [expertise.value for expertise in criteria.expertise],
-        LANGUAGES.key: [criteria.language.value] if criteria.language else [],
+        EXPERTISE.key: [expertise.value for expertise in criteria.expertise] or None,
+        LANGUAGES.key: [criteria.language.value] if criteria.language else None,
         GENDER.key: criteria.gender and criteria.gender.value,
     }
