@@ -162,6 +162,14 @@ test("security", async ({ openApp }) => {
   await captureAt(getButton(page, "Cancel"), "devices-revoke");
 });
 
+test("device list states", async ({ openApp }) => {
+  const page = await openApp(await createDoctor(), "about:blank");
+  await captureQueryStates(page, "accounts/devices", {
+    path: "/profile/security/devices",
+    apiPath: "/me/devices",
+  });
+});
+
 test("second factor setup", async ({ openApp }) => {
   const page = await openApp(
     await createDoctor(),

@@ -129,6 +129,8 @@ test("privacy", async ({ openApp }) => {
 
 for (const [name, path, apiPath] of [
   ["members", "/members", "/members"],
+  ["member", `/members/${randomUUID()}`, "/members"],
+  ["my-activity", "/activity", "/audit-entries"],
   ["assessments", "/organisation/assessments", "/assessments"],
   ["audit-trail", "/audit-trail", "/audit-entries"],
   ["reports", "/reports", "/reports"],

@@ -149,6 +149,12 @@ test("decisions", async ({ openApp }) => {
   await captureScreen(page, "claims/approve-conflict");
 });
 
+test("states of a claim", async ({ openApp }) => {
+  const page = await openApp(await getSeededUser("Admin"), "about:blank");
+  const path = `/claims/${crypto.randomUUID()}`;
+  await captureQueryStates(page, "claims/detail", { path, apiPath: path });
+});
+
 test("settings", async ({ openApp }) => {
   const page = await openApp(await getSeededUser("Admin"), "/claims");
   await captureQueryStates(page, "claims/settings", {

@@ -97,7 +97,7 @@ test("doctor", async ({ openApp }) => {
 test("search by name", async ({ openApp }) => {
   const { amhp } = await createTeam({ doctorNames: [LONG_NAME] });
   const page = await openApp(amhp, "/doctors");
-  await page.getByLabel("Doctor's name").fill("sian");
+  await page.getByLabel("Doctor's name").fill("oluwadamilola");
   await getButton(page, LONG_NAME).waitFor();
   await captureScreen(page, "search/by-name");
 
