@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { radii, sizes, spacing, useColors } from "#styles";
+import { radii, sizes, useColors } from "#styles";
 import { ISO_WEEKDAYS } from "#utils";
 
 import { Touchable } from "../../buttons/Touchable";
@@ -18,7 +18,7 @@ export function WeekdayPicker({ value, onChange, ref, ...frameProps }) {
 
   return (
     <FieldFrame {...frameProps}>
-      <Row role="group" aria-label={frameProps.label} gap="xs" canWrap>
+      <Row role="group" aria-label={frameProps.label} gap="xs">
         {ISO_WEEKDAYS.map((weekday, index) => {
           const isSelected = selection.isSelected({ value: weekday });
           return (
@@ -38,6 +38,7 @@ export function WeekdayPicker({ value, onChange, ref, ...frameProps }) {
             >
               <AppText
                 variant="badge"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? "onPrimary" : "text"}
               >
                 {t(`weekdays.${weekday}`)}
@@ -52,12 +53,10 @@ export function WeekdayPicker({ value, onChange, ref, ...frameProps }) {
 
 const styles = StyleSheet.create({
   day: {
-    flexGrow: 1,
-    minWidth: 36,
+    flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

@@ -34,7 +34,7 @@ export function SegmentedControl({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              style={styles.target}
+              style={[styles.target, !isStretched && styles.contentSizedTarget]}
             >
               <View
                 style={[
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.control,
   },
+  contentSizedTarget: { minWidth: sizes.touchTarget },
   segment: {
     flexGrow: 1,
     alignItems: "center",

@@ -28,7 +28,8 @@ export function RequestSummary({ booking, now }) {
         )}
       </Row>
       <Column gap="none">
-        <AppText variant="title" selectable>
+        {/* With proportional figures, kerning makes "SE1 7EH" read as "SE17EH". */}
+        <AppText variant="title" isTabular selectable>
           {booking.details?.postcode ?? booking.district}
         </AppText>
         <AppText variant="secondary" color="textMuted">
