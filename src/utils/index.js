@@ -6,6 +6,7 @@ export * from "./pages";
 export * from "./people";
 export * from "./text";
 export * from "./time";
+export * from "./useUnloadWarning";
 
 export * from "./accounts";
 export * from "./administration";

@@ -12,7 +12,6 @@ import {
   selectUnsavedPaths,
 } from "./createAutosaver";
 import { cacheForm, createFormQueryOptions } from "./formCache";
-import { useUnloadWarning } from "./useUnloadWarning";
 
 // Keyed by query client, so that edits outlive a screen but not a session.
 const autosaversByQueryClient = new WeakMap();

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useUnloadWarning } from "#utils";
+
 import { ConfirmSheet } from "../ConfirmSheet";
 
 /** Asks before the user leaves a screen whose form has unsaved changes. */
@@ -13,9 +15,10 @@ export function DiscardGuard({ control }) {
     control,
   });
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(
-    isDirty && !isSubmitting && !isSubmitSuccessful,
-    ({ data }) => setBlockedAction(data.action)
+  const hasUnsavedChanges = isDirty && !isSubmitting && !isSubmitSuccessful;
+  useUnloadWarning(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action)
   );
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "#styles";
+import { useUnloadWarning } from "#utils";
 
 import { Button } from "../../buttons/Button";
 import { IconButton } from "../../buttons/IconButton";
@@ -36,6 +37,7 @@ function OpenSheet({
 }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useUnloadWarning(hasUnsavedChanges);
   const requestClose = () =>
     hasUnsavedChanges ? setIsConfirmingDiscard(true) : onClose();
 
