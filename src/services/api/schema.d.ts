@@ -795,7 +795,7 @@ export interface paths {
         put?: never;
         /**
          * Clear Slots
-         * @description Remove the caller's availability on a range of days. Bookings stay.
+         * @description Record leave, which removes the availability on its days. Bookings stay.
          */
         post: operations["clearSlots"];
         delete?: never;
@@ -843,6 +843,46 @@ export interface paths {
          */
         post: operations["extendSeries"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/leave-periods": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Leave Periods
+         * @description List the caller's leave, earliest first.
+         */
+        get: operations["listLeavePeriods"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/leave-periods/{leave_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Cancel Leave
+         * @description Delete the leave and restore the slots that it removed.
+         */
+        delete: operations["cancelLeave"];
         options?: never;
         head?: never;
         patch?: never;
@@ -3907,6 +3947,11 @@ export interface components {
         /** LeaveRequest */
         LeaveRequest: {
             /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /**
              * Startdate
              * Format: date
              */
@@ -3917,6 +3962,24 @@ export interface components {
              * @description Inclusive.
              */
             endDate: string;
+        };
+        /** LeaveResponse */
+        LeaveResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             */
+            end: string;
         };
         /** LinkTokenRequest */
         LinkTokenRequest: {
@@ -4384,6 +4447,13 @@ export interface components {
         Page_Invitation_: {
             /** Items */
             items: components["schemas"]["Invitation"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[LeaveResponse] */
+        Page_LeaveResponse_: {
+            /** Items */
+            items: components["schemas"]["LeaveResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -5439,6 +5509,7 @@ export type InvitationRequest = components['schemas']['InvitationRequest'];
 export type JsonValue = components['schemas']['JsonValue'];
 export type Language = components['schemas']['Language'];
 export type LeaveRequest = components['schemas']['LeaveRequest'];
+export type LeaveResponse = components['schemas']['LeaveResponse'];
 export type LinkTokenRequest = components['schemas']['LinkTokenRequest'];
 export type LiveLocationRequest = components['schemas']['LiveLocationRequest'];
 export type MapBounds = components['schemas']['MapBounds'];
@@ -5473,6 +5544,7 @@ export type PageFormListItem = components['schemas']['Page_FormListItem_'];
 export type PageFormTemplate = components['schemas']['Page_FormTemplate_'];
 export type PageHospitalSuggestion = components['schemas']['Page_HospitalSuggestion_'];
 export type PageInvitation = components['schemas']['Page_Invitation_'];
+export type PageLeaveResponse = components['schemas']['Page_LeaveResponse_'];
 export type PageMemberSummary = components['schemas']['Page_MemberSummary_'];
 export type PageMessageResponse = components['schemas']['Page_MessageResponse_'];
 export type PageNotificationResponse = components['schemas']['Page_NotificationResponse_'];
@@ -7680,6 +7752,87 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Page_SlotResponse_"];
                 };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+            /** @description The server or a dependency failed */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listLeavePeriods: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_LeaveResponse_"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+            /** @description The server or a dependency failed */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    cancelLeave: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string;
+            };
+            path: {
+                leave_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused */
             "4XX": {

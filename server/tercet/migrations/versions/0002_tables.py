@@ -566,6 +566,9 @@ def upgrade() -> None:
         sa.Column("doctor_id", sa.Uuid(), nullable=False),
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "cleared_slots", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["doctor_id"], ["users.id"], name=op.f("fk_leave_periods_doctor_id")
         ),
@@ -905,15 +908,15 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_assessed_at_number"),
+        op.f("ix_claims_paying_org_id_assessed_at_number_paid_on"),
         "claims",
-        ["paying_org_id", "assessed_at", "number"],
+        ["paying_org_id", "assessed_at", "number", "paid_on"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_doctor_name_number"),
+        op.f("ix_claims_paying_org_id_doctor_name_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "doctor_name", "number"],
+        ["paying_org_id", "doctor_name", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(
@@ -923,27 +926,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_queue_assessed_at_number"),
+        op.f("ix_claims_paying_org_id_queue_assessed_at_number_paid_on"),
         "claims",
-        ["paying_org_id", "queue", "assessed_at", "number"],
+        ["paying_org_id", "queue", "assessed_at", "number", "paid_on"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_queue_doctor_name_number"),
+        op.f("ix_claims_paying_org_id_queue_doctor_name_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "queue", "doctor_name", "number"],
+        ["paying_org_id", "queue", "doctor_name", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_queue_submitted_at_number"),
+        op.f("ix_claims_paying_org_id_queue_submitted_at_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "queue", "submitted_at", "number"],
+        ["paying_org_id", "queue", "submitted_at", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_queue_total_pence_number"),
+        op.f("ix_claims_paying_org_id_queue_total_pence_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "queue", "total_pence", "number"],
+        ["paying_org_id", "queue", "total_pence", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(
@@ -955,15 +958,15 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_submitted_at_number"),
+        op.f("ix_claims_paying_org_id_submitted_at_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "submitted_at", "number"],
+        ["paying_org_id", "submitted_at", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_claims_paying_org_id_total_pence_number"),
+        op.f("ix_claims_paying_org_id_total_pence_number_paid_on_assessed_at"),
         "claims",
-        ["paying_org_id", "total_pence", "number"],
+        ["paying_org_id", "total_pence", "number", "paid_on", "assessed_at"],
         unique=False,
     )
     op.create_index(op.f("ix_claims_reference"), "claims", ["reference"], unique=False)
