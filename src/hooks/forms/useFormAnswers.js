@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { updateForm } from "#services";
+import { useUnloadWarning } from "#utils";
 
 import { useIsOffline, useServices } from "../shell";
 import {
