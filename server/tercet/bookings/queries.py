@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
+    SQLColumnExpression,
     bindparam,
     case,
     exists,
@@ -68,6 +69,16 @@ def build_other_doctors() -> ColumnElement[Any]:
     )
 
 
+def select_district_value(value: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """Evaluate `value` on the PostcodeDistrict of the enclosing Assessment."""
+    return (
+        select(value)
+        .where(PostcodeDistrict.district == Assessment.district)
+        .correlate_except(PostcodeDistrict)
+        .scalar_subquery()
+    )
+
+
 def build_request_distance() -> ColumnElement[float | None]:
     """Measure from the doctor's slot, or else their base, to the district's centre."""
     build_distance = partial(
@@ -93,8 +104,8 @@ def build_request_distance() -> ColumnElement[float | None]:
         .correlate(Booking, PostcodeDistrict)
         .scalar_subquery()
     )
-    is_request = Booking.status == BookingStatus.REQUESTED
-    return case((is_request, func.coalesce(slot_distance, base_distance)))
+    distance = select_district_value(func.coalesce(slot_distance, base_distance))
+    return case((Booking.status == BookingStatus.REQUESTED, distance))
 
 
 # Building a statement costs more than running it, so these are built once.
@@ -139,8 +150,11 @@ SELECT_BOOKINGS = (
         Assessment.deadline_at,
         Amhp.name.label("amhp_name"),
         Amhp.phones.label("amhp_phones"),
-        Organisation.name.label("organisation_name"),
-        PostcodeDistrict.area_name,
+        # Subqueries are quicker to plan than joins, and run only for the page's rows.
+        select(Organisation.name)
+        .where(Organisation.id == Assessment.org_id)
+        .label("organisation_name"),
+        select_district_value(PostcodeDistrict.area_name).label("area_name"),
         build_request_distance().label("distance_miles"),
         build_other_doctors().label("other_doctors"),
         exists()
@@ -150,8 +164,6 @@ SELECT_BOOKINGS = (
     )
     .join(Assessment, Assessment.id == Booking.assessment_id)
     .join(Amhp, Amhp.id == Assessment.amhp_id)
-    .join(Organisation, Organisation.id == Assessment.org_id)
-    .outerjoin(PostcodeDistrict, PostcodeDistrict.district == Assessment.district)
 )
 
 IS_PENDING = Booking.is_awaiting_confirmation | (
