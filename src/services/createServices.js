@@ -20,7 +20,10 @@ import { createSession } from "./session/session";
 export function createServices({ transport, socket, ...otherAdapters }) {
   const connectivity = createConnectivity();
   const adapter = withOfflineCheck(transport.adapter, connectivity);
-  const session = createSession(createApiClient({ ...transport, adapter }));
+  const session = createSession(
+    createApiClient({ ...transport, adapter }),
+    connectivity
+  );
   const realtime = createRealtime({ socket, session, connectivity });
 
   apiClient.defaults.baseURL = transport.baseURL;

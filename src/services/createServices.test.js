@@ -155,14 +155,54 @@ describe("session", () => {
 
     expect(server.getCalls("getCurrentUser")).toEqual([]);
   });
+});
 
-  test("ends on this device when the server is unreachable", async () => {
-    const { server, session } = await startSession();
+describe("a session that ends while the server is unreachable", () => {
+  async function endUnrevokedSession() {
+    const { server, session, tokens } = await startSession();
+    server.setError("signOutUser", NO_RESPONSE);
+    await session.end("signedOut");
+    await jest.advanceTimersByTimeAsync(0);
+    const revokedTokens = [];
+    server.setResponse("signOutUser", ({ body }) => {
+      revokedTokens.push(body.refreshToken);
+    });
+    return { server, refreshToken: tokens.refreshToken, revokedTokens };
+  }
+
+  test("stays ended after a restart", async () => {
+    const { server } = await endUnrevokedSession();
+    await setIsOffline(true);
+
+    const { session } = createServices(server);
+
+    expect(await session.getAccessToken()).toBeNull();
+  });
+
+  test.each([
+    ["a reconnection", () => setIsOffline(false)],
+    ["a restart", (server) => createServices(server)],
+    ["the retry delay", () => jest.advanceTimersByTimeAsync(60_000)],
+  ])("is revoked once after %s", async (_, triggerRevocation) => {
+    const { server, refreshToken, revokedTokens } = await endUnrevokedSession();
+
+    await triggerRevocation(server);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(revokedTokens).toEqual([refreshToken]);
+  });
+
+  test("is revoked before the next sign-in is sent", async () => {
+    const { server } = await endUnrevokedSession();
     server.setError("signOutUser", NO_RESPONSE);
 
-    await session.end("signedOut");
+    const signIn = apiClient.post("/auth/login", {
+      email: "ben.carter@example.org",
+      password: "a long test password",
+    });
 
-    expect(await createServices(server).session.getAccessToken()).toBeNull();
+    await expect(signIn).rejects.toMatchObject({ code: "offline" });
+    expect(server.getCalls("signInUser")).toEqual([]);
   });
 });
 

@@ -58,7 +58,11 @@ export function withAuthentication(adapter, session) {
 
   return async (config) => {
     const accessToken = await session.getAccessToken();
-    if (!accessToken) return adapter(config);
+    if (!accessToken) {
+      // A sign-in overwrites the token that is needed to revoke the last session.
+      await session.revokeEndedSession();
+      return adapter(config);
+    }
     try {
       return await sendWithToken(config, accessToken);
     } catch (error) {

@@ -1,4 +1,7 @@
+import { subscribeToKey } from "../storage/subscribeToKey";
+
 const USER_ID_KEY = "tercet:userId";
+const REVOCATION_KEY = "tercet:isRevocationPending";
 
 export const usesRefreshCookie = true;
 
@@ -12,14 +15,23 @@ export const credentialStorage = {
     return userId ? { userId } : null;
   },
 
-  save: async ({ userId }) => localStorage.setItem(USER_ID_KEY, userId),
+  async save({ userId }) {
+    localStorage.removeItem(REVOCATION_KEY);
+    localStorage.setItem(USER_ID_KEY, userId);
+  },
 
-  clear: async () => localStorage.removeItem(USER_ID_KEY),
+  async markEnded() {
+    localStorage.removeItem(USER_ID_KEY);
+    localStorage.setItem(REVOCATION_KEY, "true");
+  },
+
+  loadEnded: async () => (localStorage.getItem(REVOCATION_KEY) ? {} : null),
+
+  async clear() {
+    localStorage.removeItem(USER_ID_KEY);
+    localStorage.removeItem(REVOCATION_KEY);
+  },
 
   /** Calls `listener` when another tab signs in or out. */
-  onExternalChange(listener) {
-    window.addEventListener("storage", ({ key }) => {
-      if (key === USER_ID_KEY) listener();
-    });
-  },
+  onExternalChange: (listener) => subscribeToKey(USER_ID_KEY, listener),
 };

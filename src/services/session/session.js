@@ -2,11 +2,10 @@ import { jwtDecode } from "jwt-decode";
 import { createStore } from "zustand";
 
 import { ApiError } from "../api/ApiError";
-import { createMutex } from "../concurrency";
+import { createBackoffTimer, createMutex } from "../concurrency";
 import { credentialStorage, usesRefreshCookie } from "./credentialStorage";
 
 const EXPIRY_MARGIN_MS = 30_000;
-const LOGOUT_TIMEOUT_MS = 5000;
 
 function createCredentials({ accessToken, refreshToken }) {
   const { sub, iat, exp } = jwtDecode(accessToken);
@@ -20,7 +19,7 @@ function createCredentials({ accessToken, refreshToken }) {
  *
  * @param {import("axios").AxiosInstance} client Sends no bearer token.
  */
-export function createSession(client) {
+export function createSession(client, connectivity) {
   const store = createStore(() => ({
     isRestored: false,
     userId: null,
@@ -28,6 +27,7 @@ export function createSession(client) {
   }));
   // Browser tabs share one rotating cookie, so they must use it in turn.
   const runExclusive = createMutex("session");
+  const revocationTimer = createBackoffTimer(revokeWithRetry);
   let credentials = null;
   let pendingRefresh = null;
 
@@ -48,11 +48,6 @@ export function createSession(client) {
     setCredentials(nextCredentials);
   }
 
-  async function clearCredentials(endReason) {
-    setCredentials(null, endReason);
-    await credentialStorage.clear();
-  }
-
   async function refreshTokens() {
     if (!credentials) return;
     try {
@@ -63,9 +58,33 @@ export function createSession(client) {
         })
       );
     } catch (error) {
-      if (error.status === 401) await clearCredentials("expired");
+      if (error.status === 401) {
+        setCredentials(null, "expired");
+        await credentialStorage.clear();
+      }
       throw error;
     }
+  }
+
+  /** Rejects while the server cannot be told that a session has ended. */
+  function revokeEndedSession() {
+    return runExclusive(async () => {
+      const tokens = await credentialStorage.loadEnded().catch(() => null);
+      if (!tokens) return;
+      const { refreshToken } = tokens;
+      try {
+        await client.post("/auth/logout", { refreshToken });
+      } catch (error) {
+        if (error.isTransient) throw error;
+      }
+      await credentialStorage.clear();
+    });
+  }
+
+  function revokeWithRetry() {
+    revokeEndedSession().then(revocationTimer.reset, () =>
+      revocationTimer.schedule()
+    );
   }
 
   /** Never returns one user's token for a request that another user began. */
@@ -85,22 +104,24 @@ export function createSession(client) {
 
   const restoration = restoreCredentials();
   credentialStorage.onExternalChange?.(restoreCredentials);
+  connectivity.subscribe(revokeWithRetry);
+  revokeWithRetry();
 
   return {
     store,
+    revokeEndedSession,
 
     /** Signs in with the response of register or login. */
     start: (tokens) => runExclusive(() => saveTokens(tokens)),
 
-    /** Signs out on this device, even if the server cannot be reached. */
-    end: (endReason) =>
-      runExclusive(async () => {
-        const body = { refreshToken: credentials?.refreshToken };
-        await Promise.allSettled([
-          client.post("/auth/logout", body, { timeout: LOGOUT_TIMEOUT_MS }),
-        ]);
-        await clearCredentials(endReason);
-      }),
+    /** Signs out on this device now, and on the server once it is reachable. */
+    async end(endReason) {
+      await runExclusive(() => {
+        setCredentials(null, endReason);
+        return credentialStorage.markEnded();
+      });
+      revokeWithRetry();
+    },
 
     /** Resolves with an unexpired access token, or null when signed out. */
     async getAccessToken() {
