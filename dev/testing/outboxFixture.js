@@ -61,6 +61,7 @@ export function createOutboxFixture({ isOffline = false } = {}) {
   const storage = {
     getItem: async (name) => storedValues.get(name) ?? null,
     setItem: jest.fn(async (name, text) => void storedValues.set(name, text)),
+    onExternalChange: jest.fn(() => () => {}),
   };
   const storedFiles = {
     createFormData: jest.fn(async (file) => file),
@@ -81,12 +82,17 @@ export function createOutboxFixture({ isOffline = false } = {}) {
     storage,
     storedFiles,
     onItemSynced,
-    createInstance,
     getItems: () => fixture.outbox.store.getState().items,
     getAppliedNames: () => server.appliedWrites.map(({ name }) => name),
     setIsOffline(value) {
       connectivity.setState({ isOffline: value });
       return jest.advanceTimersByTimeAsync(0);
+    },
+    /** The other tab stores `write` and closes before it sends anything. */
+    async submitInOtherTab(write) {
+      await createInstance().submit(write);
+      storage.onExternalChange.mock.lastCall?.[1]();
+      await jest.advanceTimersByTimeAsync(0);
     },
     restart() {
       fixture.stop?.();

@@ -4,7 +4,7 @@ import { createContext, use, useEffect, useState } from "react";
 
 import { apiClient, createOutbox, createUserStorage } from "#services";
 
-import { createQueryClient } from "./queryClient";
+import { createQueryClient, refetchAfterWrite } from "./queryClient";
 import { createPersistOptions } from "./queryPersistence";
 import { useRealtimeEvent, useRealtimeInvalidation } from "./useRealtime";
 import { useServices } from "./useServices";
@@ -23,10 +23,7 @@ function createUserData(userId, queryClient, services) {
     storage,
     connectivity,
     storedFiles,
-    onItemSynced: ({ queryKeys }) =>
-      Promise.all(
-        queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))
-      ),
+    onItemSynced: ({ queryKeys }) => refetchAfterWrite(queryClient, queryKeys),
   });
   const persistOptions = createPersistOptions({
     ...storage,

@@ -40,3 +40,36 @@ export function createQueryClient() {
     },
   });
 }
+
+/**
+ * Refetches the matching queries after a change on the server. A fetch that is
+ * in progress may predate the change, so another follows it. A burst of changes
+ * shares those two fetches.
+ */
+export async function invalidateAfterChange(queryClient, filters) {
+  const options = { cancelRefetch: false };
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: "fetching" });
+  await queryClient.invalidateQueries(filters, options);
+  await queryClient.invalidateQueries(
+    { predicate: (query) => fetchingQueries.includes(query) },
+    options
+  );
+}
+
+/** Rejects if a mounted query gets no response, and so still lacks the write. */
+export async function refetchAfterWrite(queryClient, queryKeys) {
+  await Promise.all(
+    queryKeys.map((queryKey) =>
+      invalidateAfterChange(queryClient, { queryKey })
+    )
+  );
+  const networkError = queryKeys
+    .flatMap((queryKey) =>
+      queryClient.getQueryCache().findAll({ queryKey, type: "active" })
+    )
+    .map(({ state }) => state.error)
+    .find((error) => error?.status === 0);
+  if (networkError) throw networkError;
+}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { invalidateAfterChange } from "./queryClient";
 import { useServices } from "./useServices";
 
 /** Calls `onEvent(payload)` for each socket event named `eventName`. */
@@ -21,16 +22,15 @@ export function useRealtimeInvalidation(queryClient) {
   const { realtime } = useServices();
 
   useRealtimeEvent("connect", () =>
-    queryClient.invalidateQueries(
-      { predicate: ({ meta }) => Boolean(meta?.invalidatedBy) },
-      { cancelRefetch: false }
-    )
+    invalidateAfterChange(queryClient, {
+      predicate: ({ meta }) => Boolean(meta?.invalidatedBy),
+    })
   );
 
   useEffect(
     () =>
       realtime.subscribeToAll((eventName) =>
-        queryClient.invalidateQueries({
+        invalidateAfterChange(queryClient, {
           predicate: ({ meta }) => meta?.invalidatedBy?.includes(eventName),
         })
       ),

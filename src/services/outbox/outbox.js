@@ -28,7 +28,7 @@ function isRefusal(error) {
  * @param {object} dependencies
  * @param {(item: import("./items").OutboxItem) => Promise<unknown>} dependencies.onItemSynced
  *   Awaited before the item leaves the queue, so that its record never
- *   disappears between the two.
+ *   disappears between the two. A rejection keeps the item for the next replay.
  */
 export function createOutbox({
   client,
@@ -80,32 +80,28 @@ export function createOutbox({
     }
     await onItemSynced(item);
     await removeItems([item]);
-    return { isQueued: false, response };
+    resolverByItemId.get(item.id)?.({ isQueued: false, response });
   }
 
   async function handleRefusal(item, error) {
+    const resolveOutcome = resolverByItemId.get(item.id);
     // A form that still awaits its new write keeps the input and shows the error.
-    if (resolverByItemId.has(item.id) && !item.replacesItemId) {
-      await removeItems([item]);
-    } else {
-      await queue.updateItem(item.id, {
-        status: "failed",
-        error: { ...error },
-      });
-    }
-    return { error };
+    const queueUpdate =
+      resolveOutcome && !item.replacesItemId
+        ? removeItems([item])
+        : queue.updateItem(item.id, { status: "failed", error: { ...error } });
+    // Resolving now prevents the timeout from reporting a removed item as queued.
+    resolveOutcome?.(queueUpdate.then(() => ({ error })));
+    await queueUpdate;
   }
 
   async function syncItem(item) {
-    let outcome;
     try {
-      outcome = handleSuccess(item, await sendItem(item));
+      await handleSuccess(item, await sendItem(item));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      outcome = handleRefusal(item, error);
+      await handleRefusal(item, error);
     }
-    resolverByItemId.get(item.id)?.(outcome);
-    await outcome;
   }
 
   async function loadNextItem() {
@@ -113,8 +109,15 @@ export function createOutbox({
     const items = await queue.loadItems();
     const isSentByAnotherTab = ({ id }) =>
       !items.some((item) => item.id === id);
-    await Promise.all(knownItems.filter(isSentByAnotherTab).map(onItemSynced));
+    await Promise.allSettled(
+      knownItems.filter(isSentByAnotherTab).map(onItemSynced)
+    );
     return findNextItem(items);
+  }
+
+  /** The delay lets the other tab send its own write, unless it has closed. */
+  async function handleExternalChange() {
+    if ((await loadNextItem()) && isStarted) retryTimer.schedule();
   }
 
   async function syncItems() {
@@ -156,11 +159,14 @@ export function createOutbox({
     /** Replays now and on each reconnection. Returns the function that stops. */
     start() {
       isStarted = true;
-      const unsubscribe = connectivity.subscribe(replay);
+      const subscriptions = [
+        connectivity.subscribe(replay),
+        queue.onExternalChange(handleExternalChange),
+      ];
       replay();
       return () => {
         isStarted = false;
-        unsubscribe();
+        subscriptions.forEach((unsubscribe) => unsubscribe());
         retryTimer.reset();
       };
     },

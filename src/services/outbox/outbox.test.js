@@ -139,9 +139,51 @@ describe("replay", () => {
     ]);
   });
 
-  test("keeps the writes of two browser tabs", async () => {
+  test("keeps a sent write until its queries have been refetched", async () => {
+    const { outbox, onItemSynced, getItems } = createOutboxFixture();
+    onItemSynced.mockRejectedValue(new Error("timeout"));
+
+    const result = await outbox.submit(createWrite("a", "first"));
+
+    expect(result).toEqual({ isQueued: true });
+    expect(getItems()).toMatchObject([{ status: "pending" }]);
+  });
+
+  test("applies a write once although its refetch fails", async () => {
     const fixture = await queueOffline(createWrite("a", "first"));
-    await fixture.createInstance().submit(createWrite("b", "other tab"));
+    fixture.onItemSynced.mockRejectedValueOnce(new Error("timeout"));
+
+    await fixture.setIsOffline(false);
+    await jest.runAllTimersAsync();
+
+    expect(fixture.getAppliedNames()).toEqual(["first"]);
+    expect(fixture.getItems()).toEqual([]);
+  });
+});
+
+describe("a write of another browser tab", () => {
+  test("is listed, so that signing out warns about it", async () => {
+    const fixture = createOutboxFixture({ isOffline: true });
+    await jest.advanceTimersByTimeAsync(0);
+
+    await fixture.submitInOtherTab(createWrite("a", "other tab"));
+
+    expect(fixture.getItems()).toMatchObject([{ title: "other tab" }]);
+  });
+
+  test("is sent after that tab has closed", async () => {
+    const fixture = createOutboxFixture();
+    await jest.advanceTimersByTimeAsync(0);
+
+    await fixture.submitInOtherTab(createWrite("a", "other tab"));
+    await jest.runAllTimersAsync();
+
+    expect(fixture.getAppliedNames()).toEqual(["other tab"]);
+  });
+
+  test("keeps its position in the queue", async () => {
+    const fixture = await queueOffline(createWrite("a", "first"));
+    await fixture.submitInOtherTab(createWrite("b", "other tab"));
     await fixture.outbox.submit(createWrite("a", "second"));
 
     await fixture.setIsOffline(false);

@@ -25,6 +25,8 @@ export function createQueue(storage) {
   return {
     store,
     updateItems,
+    onExternalChange: (listener) =>
+      storage.onExternalChange(STORAGE_NAME, listener),
     loadItems: () => updateItems((items) => items),
     updateItem: (itemId, changes) =>
       updateItems((items) =>

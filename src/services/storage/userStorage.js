@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createMutex } from "../concurrency";
 import { createCipher } from "./cipher";
+import { subscribeToKey } from "./subscribeToKey";
 
 // Part of each key, so that one format never reads or overwrites another.
 const FORMAT_VERSION = 1;
@@ -27,6 +28,9 @@ export function createUserStorage(userId) {
       }),
 
     removeItem: (name) => AsyncStorage.removeItem(getKey(name)),
+
+    onExternalChange: (name, listener) =>
+      subscribeToKey(getKey(name), listener),
 
     /** Deletes the data and its key, and ignores writes that arrive later. */
     destroy: () =>
