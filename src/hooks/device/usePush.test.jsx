@@ -99,7 +99,10 @@ test("unregisters when the session ends", async () => {
 });
 
 test("asks a member for the permission once", async () => {
-  getPermissionsAsync.mockResolvedValue({ status: "undetermined" });
+  getPermissionsAsync.mockResolvedValue({
+    status: Platform.select({ android: "denied", ios: "undetermined" }),
+    canAskAgain: true,
+  });
 
   await renderApp();
 

@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createStore } from "zustand";
 
 /** Creates a store of `{isOffline}` that follows NetInfo. */
@@ -15,5 +15,11 @@ export function createConnectivity() {
   AppState.addEventListener("change", (appState) => {
     if (appState === "active") NetInfo.refresh();
   });
+  if (Platform.OS === "web") {
+    // In Chromium, NetInfo follows only `navigator.connection`, whose change
+    // event is not guaranteed to accompany these.
+    window.addEventListener("online", NetInfo.refresh);
+    window.addEventListener("offline", NetInfo.refresh);
+  }
   return store;
 }

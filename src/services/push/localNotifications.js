@@ -31,16 +31,21 @@ async function createAndroidChannel() {
   });
 }
 
+/** Android 13 and later report "denied" before the first prompt too. */
+function convertPermission({ status, canAskAgain }) {
+  return status === "denied" && canAskAgain ? "undetermined" : status;
+}
+
 /** The system's notifications. A permission is "granted", "denied" or "undetermined". */
 export const localNotifications = {
   async getPermission() {
-    return (await getPermissionsAsync()).status;
+    return convertPermission(await getPermissionsAsync());
   },
 
   async requestPermission() {
     // Android shows its prompt only to an app that has a channel.
     await createAndroidChannel();
-    return (await requestPermissionsAsync()).status;
+    return convertPermission(await requestPermissionsAsync());
   },
 
   openSettings: () => Linking.openSettings(),
