@@ -32,6 +32,10 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
+  // A worker's heap grows with each test file.
+  workerIdleMemoryLimit: "1GB",
   // A cold transform cache adds its time to the first test of a file.
   testTimeout: 120_000,
 };

@@ -19,10 +19,7 @@ jest.mock("@react-native-firebase/crashlytics", () => ({
   setUserId: jest.fn(),
 }));
 
-// expo-crypto's own Web Crypto implementation, so that tests encrypt for real.
-jest.mock("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES", () =>
-  require("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web")
-);
+jest.mock("expo-crypto", () => require("./nativeModules/crypto").crypto);
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
@@ -62,11 +59,6 @@ jest.mock(
 
 jest.mock("react-native-date-picker", () => "DatePicker");
 
-jest.mock(
-  "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
-  () => ({ installUIRuntimeBindings() {} })
-);
-
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest")
 );
@@ -85,4 +77,10 @@ jest.mock(
 
 jest.mock("react-native-share", () => ({
   open: jest.fn(async () => ({ success: true })),
+}));
+
+// Jest has no UI runtime, which react-native-gesture-handler requests as it loads.
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
 }));

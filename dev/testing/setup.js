@@ -6,6 +6,7 @@ import * as stores from "../../src/stores";
 import { setWindowWidth } from "./device";
 import { netInfo } from "./nativeModules/netInfo";
 import { secureStore } from "./nativeModules/secureStore";
+import { wrapSetTimeout } from "./timers";
 
 const PHONE_WIDTH = 390;
 
@@ -15,15 +16,7 @@ configure({ asyncUtilTimeout: 10_000 });
 // A microtask delivers query results inside the `act` scope that caused them.
 notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
 
-// Toasts, cache writes and garbage collection leave timers that outlive a test.
-const delayedTimers = new Set();
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...args) => {
-  const timer = startTimer(callback, delayMs, ...args);
-  if (delayMs > 0) delayedTimers.add(timer);
-  return timer;
-};
-const cancelTimer = globalThis.clearTimeout;
+const cancelPendingTimers = wrapSetTimeout();
 
 beforeEach(async () => {
   netInfo.reset();
@@ -37,6 +30,5 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanup();
-  delayedTimers.forEach((timer) => cancelTimer(timer));
-  delayedTimers.clear();
+  cancelPendingTimers();
 });
