@@ -18,6 +18,57 @@ async function requestDoctor({ amhp, doctors: [doctor] }) {
   return booking;
 }
 
+async function signOut(page) {
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Sign out" })
+    .click();
+}
+
+function waitForSocketConnection(page) {
+  // "40" starts Socket.IO's CONNECT packet.
+  return new Promise((resolve) =>
+    page.on("websocket", (socket) =>
+      socket.on("framereceived", ({ payload }) => {
+        if (String(payload).startsWith("40")) resolve();
+      })
+    )
+  );
+}
+
+/** Headless Chromium shows no notifications, so this records them. */
+function installFakeNotificationApi() {
+  window.shownNotifications = [];
+  window.Notification = class {
+    static permission = "granted";
+    constructor(title) {
+      this.title = title;
+      window.shownNotifications.push(this);
+    }
+    close() {}
+  };
+}
+
+test("a browser notification opens its target", async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.doctors[0], "/diary", {
+    viewport: VIEWPORTS.desktop,
+    isMobile: false,
+  });
+  await getHeading(page, "Diary").waitFor();
+  await page.addInitScript(installFakeNotificationApi);
+  const connection = waitForSocketConnection(page);
+  await page.reload();
+  await Promise.all([connection, getHeading(page, "Diary").waitFor()]);
+  const booking = await requestDoctor(team);
+  await page.waitForFunction(() => window.shownNotifications.length === 1);
+
+  await page.evaluate(() => window.shownNotifications[0].onclick());
+
+  await expect(page).toHaveURL(`/requests/${booking.id}`);
+});
+
 test("a notification arrives live and opens its target", async ({
   openApp,
 }) => {
@@ -95,14 +146,58 @@ test("browser tabs share a session and sign out together", async ({
   await Promise.all([page.reload(), otherPage.goto("/assessments")]);
   await getHeading(otherPage, "Assessments").waitFor();
 
-  await page.getByRole("button", { name: "Sign out" }).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Sign out" })
-    .click();
+  await signOut(page);
 
   await expect(otherPage).toHaveURL("/sign-in");
-  expect(await page.context().cookies()).toEqual([]);
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+});
+
+test("a session that ended offline is revoked on reconnection", async ({
+  openApp,
+}) => {
+  const { amhp } = await createTeam();
+  const page = await openApp(amhp, "/profile");
+  const countDevices = async () =>
+    (await amhp.api.get("/me/devices")).items.length;
+  const deviceCount = await countDevices();
+  await page.getByRole("button", { name: "Sign out" }).waitFor();
+  await page.context().setOffline(true);
+  await signOut(page);
+  await page.waitForURL("/sign-in");
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+  expect(await countDevices()).toBe(deviceCount - 1);
+});
+
+test("browser tabs list the same queued write and send it once", async ({
+  openApp,
+}) => {
+  const { doctors } = await createTeam();
+  const page = await openApp(doctors[0], "/diary");
+  const otherPage = await page.context().newPage();
+  await otherPage.goto("/sync");
+  await otherPage.getByText("Everything is synced").waitFor();
+  const writes = [];
+  page.context().on("request", (request) => {
+    if (request.method() === "POST" && request.url().endsWith("/slots"))
+      writes.push(request);
+  });
+  await page.getByRole("button", { name: "Add slot" }).click();
+  await page.context().setOffline(true);
+  const nextMonth = new Date(Date.now() + 30 * 24 * 60 * 60_000);
+  await page
+    .getByLabel("Start date")
+    .fill(nextMonth.toISOString().slice(0, 10));
+  await page.getByRole("textbox", { name: "Postcode" }).fill("SE5 8AZ");
+  await page.getByRole("button", { name: "Save slot" }).click();
+  await otherPage.getByText("Pending sync").waitFor();
+
+  await page.context().setOffline(false);
+
+  await expect(otherPage.getByText("Everything is synced")).toBeVisible();
+  expect(writes).toHaveLength(1);
 });
 
 test("the website stores no token and no service user data", async ({
