@@ -180,7 +180,7 @@ test("browser tabs list the same queued write and send it once", async ({
   await otherPage.goto("/sync");
   await otherPage.getByText("Everything is synced").waitFor();
   const writes = [];
-  page.context().on("request", (request) => {
+  page.context().on("requestfinished", (request) => {
     if (request.method() === "POST" && request.url().endsWith("/slots"))
       writes.push(request);
   });
@@ -190,6 +190,8 @@ test("browser tabs list the same queued write and send it once", async ({
   await page
     .getByLabel("Start date")
     .fill(nextMonth.toISOString().slice(0, 10));
+  await page.getByLabel("Start time").fill("09:00");
+  await page.getByLabel("End time").fill("17:00");
   await page.getByRole("textbox", { name: "Postcode" }).fill("SE5 8AZ");
   await page.getByRole("button", { name: "Save slot" }).click();
   await otherPage.getByText("Pending sync").waitFor();

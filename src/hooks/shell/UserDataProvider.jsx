@@ -16,7 +16,7 @@ export function useUserData() {
 }
 
 function createUserData(userId, queryClient, services) {
-  const { connectivity, session, storedFiles } = services;
+  const { connectivity, storedFiles } = services;
   const storage = createUserStorage(userId);
   const outbox = createOutbox({
     client: apiClient,
@@ -25,15 +25,26 @@ function createUserData(userId, queryClient, services) {
     storedFiles,
     onItemSynced: ({ queryKeys }) => refetchAfterWrite(queryClient, queryKeys),
   });
+  let isActive = false;
   const persistOptions = createPersistOptions({
     ...storage,
-    // A throttled write can come after another tab has signed out.
+    // A throttled write can come after the session has ended.
     async setItem(name, text) {
-      if (session.store.getState().userId === userId)
-        await storage.setItem(name, text);
+      if (isActive) await storage.setItem(name, text);
     },
   });
-  return { storage, outbox, persistOptions };
+
+  /** Starts the outbox and the cache writes. Returns the function that stops them. */
+  function startSync() {
+    isActive = true;
+    const stopOutbox = outbox.start();
+    return () => {
+      isActive = false;
+      stopOutbox();
+    };
+  }
+
+  return { storage, outbox, persistOptions, startSync };
 }
 
 function SignedInDataProvider({ userId, queryClient, children }) {
@@ -41,7 +52,7 @@ function SignedInDataProvider({ userId, queryClient, children }) {
   const [userData] = useState(() =>
     createUserData(userId, queryClient, services)
   );
-  useEffect(() => userData.outbox.start(), [userData]);
+  useEffect(() => userData.startSync(), [userData]);
   useRealtimeEvent("connect", userData.outbox.replay);
   useRealtimeInvalidation(queryClient);
 

@@ -32,13 +32,13 @@ export function useSignOut() {
   const { outbox, storage } = useUserData();
 
   return async () => {
-    try {
-      await outbox.discardAllItems();
-      await storage.destroy();
-      await localNotifications.dismissAll();
-    } finally {
-      await endSession("signedOut");
-    }
+    // Ending the session first stops every tab from writing to the storage.
+    await endSession("signedOut");
+    await Promise.allSettled([
+      outbox.discardAllItems(),
+      localNotifications.dismissAll(),
+    ]);
+    await storage.destroy();
   };
 }
 

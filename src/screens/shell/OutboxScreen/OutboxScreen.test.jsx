@@ -169,8 +169,10 @@ describe("signing out", () => {
     await pressButton("Discard and sign out");
 
     await screen.findByRole("button", { name: "Sign in" });
-    expect((await AsyncStorage.getAllKeys()).join()).not.toContain(
-      "tercet:user"
+    await waitFor(async () =>
+      expect((await AsyncStorage.getAllKeys()).join()).not.toContain(
+        "tercet:user"
+      )
     );
   });
 });
