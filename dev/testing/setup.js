@@ -3,10 +3,11 @@ import { notifyManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 
 import * as stores from "../../src/stores";
+import { ignoreAnimationActWarnings } from "./animationWarnings";
 import { setWindowWidth } from "./device";
 import { netInfo } from "./nativeModules/netInfo";
 import { secureStore } from "./nativeModules/secureStore";
-import { wrapSetTimeout } from "./timers";
+import { trackTimers } from "./timers";
 
 const PHONE_WIDTH = 390;
 
@@ -16,7 +17,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // A microtask delivers query results inside the `act` scope that caused them.
 notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
 
-const cancelPendingTimers = wrapSetTimeout();
+ignoreAnimationActWarnings();
+
+const cancelPendingTimers = trackTimers();
 
 beforeEach(async () => {
   netInfo.reset();
