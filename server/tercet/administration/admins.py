@@ -4,16 +4,15 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import select
 
 from tercet.audit.service import record_audit_entry
 from tercet.core.errors import ConflictError
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import Organisation
 from tercet.users.events import emit_member_changed, emit_user_changed
-from tercet.users.queries import list_admin_ids
-from tercet.users.models import Role, User, UserStatus
+from tercet.users.models import Role, User
 from tercet.users.principal import Principal
+from tercet.users.queries import list_admin_ids
 
 
 async def require_remaining_admin(transaction: Transaction, user: User) -> None:

@@ -4,7 +4,6 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
-from tests.factories.forms import create_form
 
 from tercet.bookings.models import BookingStatus
 from tercet.forms.models import FormStatus
@@ -16,6 +15,7 @@ from tests.factories.assessments import (
 )
 from tests.factories.audit_entries import create_audit_entry
 from tests.factories.claims import create_claim
+from tests.factories.forms import create_form
 from tests.factories.users import (
     create_admin,
     create_amhp,
@@ -204,7 +204,9 @@ async def test_form_history_is_limited_to_its_readers(
     session, resources, create_client, admin, amhp, doctor, list_actions
 ):
     assessment = await create_booked_assessment(session, amhp, [doctor])
-    form = await create_form(session, resources.encryptor, assessment, [doctor], "A4", FormStatus.SHARED)
+    form = await create_form(
+        session, resources.encryptor, assessment, [doctor], "A4", FormStatus.SHARED
+    )
     await create_audit_entry(session, doctor, "form.shared", entity_id=form.id)
     params = {"scope": "form", "entityId": str(form.id)}
 

@@ -6,7 +6,6 @@ from tempfile import TemporaryDirectory
 import pytest
 from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
-from tests.smtp_server import SmtpServer
 
 from dev.processes import RedisServer, TercetServer
 from dev.settings import create_dev_settings
@@ -17,6 +16,7 @@ from tests.factories.postcodes import create_postcodes
 from tests.factories.users import create_amhp, create_doctor
 from tests.faults.clients import sign_in_user
 from tests.faults.postgres_cluster import PostgresCluster
+from tests.smtp_server import SmtpServer
 
 
 @pytest.fixture

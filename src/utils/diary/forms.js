@@ -55,13 +55,11 @@ export const slotSchema = Joi.object({
   startDate: fieldSchemas.date,
   startTime: fieldSchemas.time,
   endDate: fieldSchemas.date,
-  endTime: fieldSchemas.time
-    .custom(validateSlotEnd)
-    .messages({
-      "slot.order": "diary:errors.slot_end_not_after_start",
-      "slot.duration": "diary:errors.slot_too_long",
-      "slot.past": "diary:validation.past",
-    }),
+  endTime: fieldSchemas.time.custom(validateSlotEnd).messages({
+    "slot.order": "diary:errors.slot_end_not_after_start",
+    "slot.duration": "diary:errors.slot_too_long",
+    "slot.past": "diary:validation.past",
+  }),
   postcode: fieldSchemas.postcode,
   note: makeOptional(fieldSchemas.line),
   weekdays: Joi.when("isRecurring", {

@@ -27,12 +27,10 @@ export function SearchReport({
           value: emptySearchCount.toLocaleString("en-GB"),
           detail: formatPercentage(emptySearchCount, searchCount),
         },
-        ...rankedHours
-          .slice(0, 1)
-          .map((hour) => ({
-            label: t("worstHour"),
-            value: formatWeekdayAndHour(hour),
-          })),
+        ...rankedHours.slice(0, 1).map((hour) => ({
+          label: t("worstHour"),
+          value: formatWeekdayAndHour(hour),
+        })),
       ]}
     >
       <ChartCard
