@@ -113,7 +113,7 @@ async def session(resources):
 def create_client(app, settings, clock):
     """Create an API client that is signed in as `user`, whatever the clock reads."""
 
-    def create(user=None):
+    def create_client(user=None):
         def add_access_token(request):
             token = encode_access_token(settings, user.device, clock.now())
             request.headers["Authorization"] = f"Bearer {token}"
@@ -125,15 +125,15 @@ def create_client(app, settings, clock):
             auth=add_access_token if user else None,
         )
 
-    return create
+    return create_client
 
 
 @pytest.fixture
 def run_in_transaction(resources):
     """Call a job or service function in a transaction of its own."""
 
-    async def run(function, *args, **kwargs):
+    async def run_in_transaction(function, *args, **kwargs):
         async with open_transaction(resources) as transaction:
             return await function(transaction, *args, **kwargs)
 
-    return run
+    return run_in_transaction

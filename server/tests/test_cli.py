@@ -29,12 +29,12 @@ def run_command(settings, resources):
         "FORM_WORDING_DIRECTORY": None,
     }
 
-    def run(arguments, stdin=None, **variables):
+    def run_command(arguments, stdin=None, **variables):
         return asyncio.to_thread(
             CliRunner().invoke, cli, arguments, stdin, environment | variables
         )
 
-    return run
+    return run_command
 
 
 async def test_create_organisation_prints_its_id(run_command, create_client):

@@ -27,7 +27,7 @@ async def connect_socket(live_app, settings, clock):
     server_task = asyncio.create_task(server.serve([listener]))
     clients = []
 
-    async def connect(user, token_age=timedelta()):
+    async def connect_socket(user, token_age=timedelta()):
         events = asyncio.Queue()
         client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
         clients.append(client)
@@ -42,7 +42,7 @@ async def connect_socket(live_app, settings, clock):
         )
         return events
 
-    yield connect
+    yield connect_socket
     for client in clients:
         await client.shutdown()
     server.should_exit = True

@@ -18,11 +18,11 @@ from tests.factories.users import PASSWORD, create_admin, create_amhp, create_do
 
 @pytest.fixture
 def close_account(create_client):
-    async def close(user, password=PASSWORD):
+    async def close_account(user, password=PASSWORD):
         body = {"password": password}
         return await create_client(user).post("/auth/close-account", json=body)
 
-    return close
+    return close_account
 
 
 async def test_closure_erases_contact_and_location_data(session, close_account):

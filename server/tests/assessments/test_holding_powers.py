@@ -15,14 +15,14 @@ from tests.fakes import START_TIME
 
 @pytest.fixture
 def create_held_assessment(amhp_client):
-    async def create(power="section136", started_at=None):
+    async def create_held_assessment(power="section136", started_at=None):
         started_at = started_at or format_offset_time()
         body = build_assessment_body(
             holdingPower=power, holdingStartedAt=started_at, scheduledAt=started_at
         )
         return (await amhp_client.post("/assessments", json=body)).json()
 
-    return create
+    return create_held_assessment
 
 
 def extend_power(client, assessment, hours=12):

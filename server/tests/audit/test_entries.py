@@ -46,11 +46,11 @@ async def doctor(session):
 
 @pytest.fixture
 def list_actions(create_client):
-    async def fetch(user, **params):
+    async def list_actions(user, **params):
         response = await create_client(user).get("/audit-entries", params=params)
         return [item["action"] for item in response.json()["items"]]
 
-    return fetch
+    return list_actions
 
 
 @pytest.mark.parametrize(

@@ -11,21 +11,21 @@ FORM_ID = uuid4()
 
 @pytest.fixture
 def post_confirmation(create_client, doctor):
-    async def post(password=PASSWORD):
+    async def post_confirmation(password=PASSWORD):
         body = {"password": password, "formId": str(FORM_ID)}
         return await create_client(doctor).post("/auth/confirm", json=body)
 
-    return post
+    return post_confirmation
 
 
 @pytest.fixture
 async def consume_token(post_confirmation, run_in_transaction, doctor):
     token = (await post_confirmation()).json()["confirmationToken"]
 
-    async def consume(user_id=doctor.id, form_id=FORM_ID):
+    async def consume_token(user_id=doctor.id, form_id=FORM_ID):
         await run_in_transaction(consume_confirmation_token, user_id, form_id, token)
 
-    return consume
+    return consume_token
 
 
 async def test_wrong_password_returns_403(post_confirmation):

@@ -24,11 +24,11 @@ async def post_reset(anonymous_client, email_queue, doctor):
     await request_reset_link(anonymous_client, doctor.email)
     token = await email_queue.get_link_token(doctor.email, "/reset-password")
 
-    async def post(new_password=NEW_PASSWORD):
+    async def post_reset(new_password=NEW_PASSWORD):
         body = {"token": token, "newPassword": new_password}
         return await anonymous_client.post("/auth/reset-password", json=body)
 
-    return post
+    return post_reset
 
 
 async def test_change_replaces_the_password(create_client, anonymous_client, doctor):

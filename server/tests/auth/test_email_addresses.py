@@ -9,20 +9,20 @@ NEW_EMAIL = "new.address@example.org"
 
 @pytest.fixture
 def confirm_email(anonymous_client, email_queue):
-    async def confirm(email):
+    async def confirm_email(email):
         token = await email_queue.get_link_token(email, "/confirm-email")
         return await anonymous_client.post("/auth/confirm-email", json={"token": token})
 
-    return confirm
+    return confirm_email
 
 
 @pytest.fixture
 def request_change(create_client, doctor):
-    async def request(email=NEW_EMAIL, password=PASSWORD):
+    async def request_change(email=NEW_EMAIL, password=PASSWORD):
         body = {"email": email, "password": password}
         return await create_client(doctor).post("/auth/change-email", json=body)
 
-    return request
+    return request_change
 
 
 async def test_registration_link_confirms_the_email(

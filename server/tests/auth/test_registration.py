@@ -24,11 +24,11 @@ from tests.factories.users import (
 
 @pytest.fixture
 def post_registration(create_client, organisation):
-    async def post(**fields):
+    async def post_registration(**fields):
         body = build_registration(organisation, **fields)
         return await create_client().post("/auth/register", json=body)
 
-    return post
+    return post_registration
 
 
 async def test_registration_signs_in_a_pending_user(

@@ -17,20 +17,20 @@ def client(create_client, doctor):
 def post_slot(client):
     """Add a slot that defaults to tomorrow, a Wednesday, from 09:00 to 17:00."""
 
-    def post(start="2027-01-13T09:00Z", end="2027-01-13T17:00Z", **fields):
+    def post_slot(start="2027-01-13T09:00Z", end="2027-01-13T17:00Z", **fields):
         body = {"start": start, "end": end, "postcode": "SE5 8AZ"} | fields
         return client.post("/slots", json=body)
 
-    return post
+    return post_slot
 
 
 @pytest.fixture
 def create_slot_ids(post_slot):
-    async def create(*args, **fields):
+    async def create_slot_ids(*args, **fields):
         response = await post_slot(*args, **fields)
         return [slot["id"] for slot in response.raise_for_status().json()["items"]]
 
-    return create
+    return create_slot_ids
 
 
 @pytest.fixture

@@ -26,12 +26,12 @@ def create_expiring_doctor(session, day_count, **fields):
 
 @pytest.fixture
 def run_daily(clock, run_in_transaction):
-    async def run(job, day_count):
+    async def run_daily(job, day_count):
         for _ in range(day_count):
             await run_in_transaction(job)
             clock.advance_time(days=1)
 
-    return run
+    return run_daily
 
 
 async def test_series_reminder_is_sent_once_a_week_before_the_last_slot(

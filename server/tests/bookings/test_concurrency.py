@@ -23,7 +23,7 @@ from tests.fakes import START_TIME
 def accept_concurrently(session, create_client, organisation, amhp):
     """Ask every doctor to every assessment, all at one time, and accept at once."""
 
-    async def accept(doctor_count, assessment_count):
+    async def accept_concurrently(doctor_count, assessment_count):
         doctors = [
             await create_doctor(session, organisation) for _ in range(doctor_count)
         ]
@@ -44,7 +44,7 @@ def accept_concurrently(session, create_client, organisation, amhp):
         )
         return Counter(response.status_code for response in responses)
 
-    return accept
+    return accept_concurrently
 
 
 @pytest.mark.parametrize(

@@ -52,7 +52,7 @@ def admin_client(create_client, admin):
 def add_claim(session, amhp, doctor, payer):
     """Create a claim with an assessment of its own, which `assessment` overrides."""
 
-    async def add(
+    async def add_claim(
         status=ClaimStatus.SUBMITTED,
         *,
         doctor=doctor,
@@ -65,7 +65,7 @@ def add_claim(session, amhp, doctor, payer):
         )
         return await create_claim(session, attended, doctor, payer, status, **fields)
 
-    return add
+    return add_claim
 
 
 @pytest.fixture
@@ -75,9 +75,9 @@ async def draft(add_claim):
 
 @pytest.fixture
 def submit_claim(doctor_client):
-    async def submit(claim, **body):
+    async def submit_claim(claim, **body):
         return await doctor_client.post(
             f"/claims/{claim.id}/submit", json={"isDeclarationAccepted": True} | body
         )
 
-    return submit
+    return submit_claim

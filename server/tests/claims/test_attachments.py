@@ -32,14 +32,16 @@ def list_stored_files(settings):
 
 @pytest.fixture
 def upload_file(doctor_client, draft):
-    async def upload(content=PDF_CONTENT, file_name="parking.pdf", claim=draft, **data):
+    async def upload_file(
+        content=PDF_CONTENT, file_name="parking.pdf", claim=draft, **data
+    ):
         return await doctor_client.post(
             f"/claims/{claim.id}/attachments",
             files={"file": (file_name, content)},
             data=data,
         )
 
-    return upload
+    return upload_file
 
 
 @pytest.fixture

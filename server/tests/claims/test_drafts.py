@@ -20,7 +20,7 @@ from tests.factories.users import create_admin
 
 @pytest.fixture
 def post_claim(doctor_client, assessment, payer):
-    async def post(headers=None, **fields):
+    async def post_claim(headers=None, **fields):
         defaults = {
             "assessmentId": str(assessment.id),
             "payingOrgId": str(payer.id),
@@ -32,7 +32,7 @@ def post_claim(doctor_client, assessment, payer):
             "/claims", json=defaults | fields, headers=headers
         )
 
-    return post
+    return post_claim
 
 
 @pytest.mark.parametrize(

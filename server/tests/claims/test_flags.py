@@ -15,12 +15,12 @@ ASSESSED_AT = START_TIME - timedelta(days=1)
 def submit_for_review(add_claim, submit_claim, admin_client):
     """Submit a new claim and return it as its payer sees it."""
 
-    async def submit(**fields):
+    async def submit_for_review(**fields):
         claim = await add_claim(ClaimStatus.DRAFT, **fields)
         await submit_claim(claim)
         return (await admin_client.get(f"/claims/{claim.id}")).json()
 
-    return submit
+    return submit_for_review
 
 
 @pytest.mark.parametrize(

@@ -42,12 +42,12 @@ def get_expected_status_code(role, status, action):
 def post_action(create_client, doctor, amhp, admin):
     users = {"doctor": doctor, "amhp": amhp, "admin": admin}
 
-    async def post(role, claim, action):
+    async def post_action(role, claim, action):
         return await create_client(users[role]).post(
             f"/claims/{claim.id}/{action}", json=BODIES_BY_ACTION[action]
         )
 
-    return post
+    return post_action
 
 
 @pytest.mark.parametrize(("role", "status", "action"), list(ALLOWED_TRANSITIONS))

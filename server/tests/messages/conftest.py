@@ -23,11 +23,11 @@ async def assessment(session, amhp, doctor):
 def send_message(create_client):
     """Send `text` to `target`, which is a user or an assessment."""
 
-    def send(sender, target, text="On my way", **fields):
+    def send_message(sender, target, text="On my way", **fields):
         path = f"/{target.__tablename__}/{target.id}/messages"
         return create_client(sender).post(path, json={"text": text} | fields)
 
-    return send
+    return send_message
 
 
 @pytest.fixture

@@ -31,16 +31,16 @@ def mailer(smtp_server):
 
 @pytest.fixture
 def enqueue_email(resources):
-    async def enqueue(recipient="doctor@example.org"):
+    async def enqueue_email(recipient="doctor@example.org"):
         async with open_transaction(resources) as transaction:
             queue_email(transaction, EmailMessage(recipient, "New request", "Body"))
 
-    return enqueue
+    return enqueue_email
 
 
 @pytest.fixture
 def enqueue_notification_email(resources):
-    async def enqueue(user):
+    async def enqueue_notification_email(user):
         async with open_transaction(resources) as transaction:
             queue_notification_email(
                 transaction,
@@ -51,7 +51,7 @@ def enqueue_notification_email(resources):
                 target_path="/requests",
             )
 
-    return enqueue
+    return enqueue_notification_email
 
 
 async def count_queued_emails(session):

@@ -21,10 +21,10 @@ async def client(session, create_client, payer):
 
 @pytest.fixture
 def update_settings(client, payer):
-    async def update(**body):
+    async def update_settings(**body):
         return await client.patch(f"/organisations/{payer.id}", json=body)
 
-    return update
+    return update_settings
 
 
 @pytest.mark.parametrize(

@@ -19,19 +19,19 @@ def client(create_client, amhp):
 def post_criteria(client):
     """POST criteria, by default around SEARCH_ORIGIN, and return the response."""
 
-    async def post(path="/doctors/search", params=None, **criteria):
+    async def post_criteria(path="/doctors/search", params=None, **criteria):
         body = {"postcode": SEARCH_ORIGIN["postcode"]} | criteria
         return await client.post(path, params=params, json=to_jsonable_python(body))
 
-    return post
+    return post_criteria
 
 
 @pytest.fixture
 def search_doctors(post_criteria):
     """Search, and return the items of the first page."""
 
-    async def search(**criteria):
+    async def search_doctors(**criteria):
         response = await post_criteria(**criteria)
         return response.raise_for_status().json()["items"]
 
-    return search
+    return search_doctors

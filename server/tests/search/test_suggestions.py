@@ -13,11 +13,11 @@ NO_SUGGESTIONS = {"radiusMiles": None, "scheduledAt": None, "doctorsWithoutSlot"
 
 @pytest.fixture
 def get_suggestions(post_criteria):
-    async def get(**criteria):
+    async def get_suggestions(**criteria):
         response = await post_criteria("/doctors/search/suggestions", **criteria)
         return response.raise_for_status().json()
 
-    return get
+    return get_suggestions
 
 
 async def create_callable_doctor(session, miles=3, **profile):

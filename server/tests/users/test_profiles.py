@@ -13,10 +13,10 @@ from tests.factories.users import (
 
 @pytest.fixture
 def patch_profile(create_client):
-    async def patch(user, **fields):
+    async def patch_profile(user, **fields):
         return (await create_client(user).patch("/me/profile", json=fields)).json()
 
-    return patch
+    return patch_profile
 
 
 async def test_doctor_fields_take_effect_at_once(session, patch_profile):

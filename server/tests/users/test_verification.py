@@ -27,10 +27,10 @@ async def applicant(session, organisation):
 async def post_review(session, create_client, organisation):
     client = create_client(await create_admin(session, organisation))
 
-    async def post(user, action, **body):
+    async def post_review(user, action, **body):
         return await client.post(f"/users/{user.id}/{action}", json=body or None)
 
-    return post
+    return post_review
 
 
 @pytest.fixture
