@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, func, select
+from sqlalchemy import ColumnElement, Select, any_, func, select, true
 from sqlalchemy.orm import aliased
 
 from tercet.assessments.holding_powers import calculate_extension_cutoff
@@ -58,6 +58,15 @@ SELECT_SUMMARIES: Select[*tuple[Any, ...]] = select(
     Assessment.outcome,
 ).join_from(Assessment, User, User.id == Assessment.amhp_id)
 
+# The LIMIT stops the planner from hashing every user to find a few AMHPs.
+AMHP_NAME = (
+    select(User.folded_name)
+    .where(User.id == Assessment.amhp_id)
+    .correlate(Assessment)
+    .limit(1)
+    .lateral("amhp")
+)
+
 SELECT_ASSESSMENTS = (
     SELECT_SUMMARIES.add_columns(
         Assessment.lat,
@@ -108,11 +117,11 @@ async def get_assessment(
 
 def build_search_match(principal: Principal, search: str) -> ColumnElement[bool]:
     # `search` travels in the URL, so it never matches service user data.
-    folded_text = User.folded_name + " " + func.lower(Assessment.reference)
+    folded_text = AMHP_NAME.c.folded_name + " " + func.lower(Assessment.reference)
     # As a subquery, the search reads an index in place of every candidate row.
     matching_ids = (
         select(Assessment.id)
-        .join(User, User.id == Assessment.amhp_id)
+        .join(AMHP_NAME, true())
         .where(
             build_reader_condition(principal), build_folded_match(folded_text, search)
         )

@@ -116,6 +116,13 @@ class Claim(Base):
     approved_at: Mapped[datetime | None]
     approved_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     paid_on: Mapped[date | None]
+    days_to_pay: Mapped[int | None] = mapped_column(
+        Computed(
+            "CASE WHEN paid_on IS NOT NULL THEN greatest(0,"
+            " paid_on - (submitted_at AT TIME ZONE 'Europe/London')::date) END",
+            persisted=True,
+        )
+    )
     payment_reference: Mapped[str | None]
     search_text: Mapped[str] = mapped_column(
         Computed(

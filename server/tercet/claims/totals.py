@@ -2,9 +2,8 @@
 
 from datetime import date
 
-from sqlalchemy import Integer, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 
-from tercet.claims.flags import build_london_date
 from tercet.claims.models import Claim, ClaimQueue
 from tercet.claims.schemas import (
     ClaimSubtotal,
@@ -52,11 +51,7 @@ QUEUE_TOTALS_STATEMENT = (
 )
 
 RECENT_PAYMENTS = (
-    select(
-        func.greatest(
-            Claim.paid_on - build_london_date(Claim.submitted_at), 0, type_=Integer
-        ).label("days_to_pay")
-    )
+    select(Claim.days_to_pay)
     .where(Claim.paying_org_id == bindparam("org_id"), Claim.paid_on.is_not(None))
     .order_by(Claim.paid_on.desc())
     .limit(RECENT_PAYMENT_LIMIT)

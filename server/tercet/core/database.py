@@ -32,6 +32,8 @@ SESSION_OPTIONS = [
     "-c random_page_cost=1.1",
     # Compiling a statement takes longer than any of them takes to run.
     "-c jit=off",
+    # Keeps the sort of a large payer's yearly report in memory.
+    "-c work_mem=16MB",
 ]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]

@@ -4,7 +4,7 @@ from datetime import date
 from itertools import zip_longest
 from uuid import UUID
 
-from sqlalchemy import Date, Float, cast, func, select
+from sqlalchemy import Float, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -102,7 +102,6 @@ async def build_search_report(
 async def build_spend_report(
     session: AsyncSession, org_id: UUID, period: Period
 ) -> SpendReport:
-    days_to_pay = Claim.paid_on - cast(convert_to_london_time(Claim.submitted_at), Date)
     figures = await fetch_monthly_figures(
         session,
         select(
@@ -112,7 +111,7 @@ async def build_spend_report(
             func.sum(Claim.expenses_pence).label("expenses_pence"),
             func.sum(Claim.total_pence).label("total_pence"),
             func.percentile_cont(0.5)
-            .within_group(cast(days_to_pay, Float))
+            .within_group(cast(Claim.days_to_pay, Float))
             .label("median_days_to_pay"),
         ).where(
             Claim.paying_org_id == org_id,

@@ -149,7 +149,12 @@ async def search_doctors(
     result = await transaction.session.execute(
         MATCH_STATEMENT, parameters | {ROW_LIMIT.key: page.limit + 1}
     )
-    matches = [DoctorMatch(**row) for row in result.mappings()]
+    # Reading each column by name would cost more than validating the models.
+    column_names = list(result.keys())
+    matches = [
+        DoctorMatch.model_validate(dict(zip(column_names, row, strict=True)))
+        for row in result.all()
+    ]
     items = matches[: page.limit]
     if page.cursor is None:
         record_audit_entry(

@@ -869,6 +869,15 @@ def upgrade() -> None:
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("approved_by_id", sa.Uuid(), nullable=True),
         sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column(
+            "days_to_pay",
+            sa.Integer(),
+            sa.Computed(
+                "CASE WHEN paid_on IS NOT NULL THEN greatest(0, paid_on - (submitted_at AT TIME ZONE 'Europe/London')::date) END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.Column("payment_reference", sa.Text(), nullable=True),
         sa.Column(
             "search_text",
