@@ -68,7 +68,7 @@ test.describe("idle sign-out", () => {
     await page.clock.fastForward("02:00");
 
     await expect(page.getByText(IDLE_NOTICE)).toBeVisible();
-    expect(await page.context().cookies()).toEqual([]);
+    await expect.poll(() => page.context().cookies()).toEqual([]);
   });
 
   test("keeps the session of a user who answers the warning", async ({
