@@ -1,8 +1,5 @@
 """Flags that draw a finance officer's attention to a claim. None blocks it."""
 
-from datetime import date
-from typing import Any
-
 from sqlalchemy import (
     ColumnElement,
     Float,
@@ -19,7 +16,7 @@ from tercet.availability.models import MAX_SLOT_DURATION, AvailabilitySlot
 from tercet.claims.models import Claim, ClaimAttachment, ClaimFlag
 from tercet.claims.transitions import EDITABLE_STATUSES
 from tercet.core.geometry import build_distance_miles
-from tercet.core.london_time import LONDON
+from tercet.core.london_time import build_london_date
 from tercet.core.transaction import Transaction
 from tercet.users.models import DoctorProfile
 
@@ -37,10 +34,6 @@ def is_mileage_high(miles: float, return_trip_miles: int | None) -> bool:
 
 def build_comparable_ref(local_ref: SQLColumnExpression[str]) -> ColumnElement[str]:
     return func.regexp_replace(func.upper(local_ref), "[^[:alnum:]]", "", "g")
-
-
-def build_london_date(instant: SQLColumnExpression[Any]) -> ColumnElement[date]:
-    return func.date(func.timezone(LONDON.key, instant))
 
 
 SLOT_DISTANCE = (

@@ -1,7 +1,10 @@
 """Conversions between instants and the Europe/London calendar."""
 
 from datetime import UTC, date, datetime, time
+from typing import Any
 from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, cast, func
 
 LONDON = ZoneInfo("Europe/London")
 
@@ -17,3 +20,12 @@ def resolve_london_time(day: date, wall_time: time = time.min) -> datetime:
     forward one hour.
     """
     return datetime.combine(day, wall_time.replace(fold=0), LONDON).astimezone(UTC)
+
+
+def build_london_time(instant: SQLColumnExpression[Any]) -> ColumnElement[datetime]:
+    return func.timezone(LONDON.key, instant, type_=DateTime)
+
+
+def build_london_date(instant: SQLColumnExpression[Any]) -> ColumnElement[date]:
+    """Build the SQL equivalent of `get_london_date`."""
+    return cast(build_london_time(instant), Date)

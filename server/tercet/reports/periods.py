@@ -1,9 +1,8 @@
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import (
-    ColumnElement,
     Date,
     DateTime,
     Select,
@@ -15,7 +14,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tercet.core.date_range import require_ordered_dates
 from tercet.core.errors import InvalidInputError
-from tercet.core.london_time import LONDON
 
 DEFAULT_DAY_COUNT = 365
 MAX_DAY_COUNT = 3 * 366
@@ -52,12 +50,6 @@ def resolve_period(
             field="from",
         )
     return Period(first_date, last_date)
-
-
-def convert_to_london_time(
-    instant: SQLColumnExpression[datetime | None],
-) -> ColumnElement[datetime]:
-    return func.timezone(LONDON.key, instant, type_=DateTime)
 
 
 async def fetch_monthly_figures(

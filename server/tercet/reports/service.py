@@ -12,12 +12,11 @@ from tercet.assessments.models import Assessment
 from tercet.audit.models import AuditEntry
 from tercet.claims.models import Claim
 from tercet.core.date_range import build_date_range_match
-from tercet.core.london_time import get_london_date
+from tercet.core.london_time import build_london_time, get_london_date
 from tercet.core.transaction import Transaction
 from tercet.organisations.models import PAYER_TYPES, Organisation, OrganisationType
 from tercet.reports.periods import (
     Period,
-    convert_to_london_time,
     fetch_monthly_figures,
     resolve_period,
 )
@@ -50,7 +49,7 @@ async def build_fill_time_report(
             func.percentile_cont(0.5).within_group(minutes).label("median_minutes"),
             func.percentile_disc(0.9).within_group(minutes).label("p90_minutes"),
         ).where(is_in_report),
-        convert_to_london_time(Assessment.first_requested_at),
+        build_london_time(Assessment.first_requested_at),
         period,
     )
     bucket_number = func.width_bucket(minutes, cast(BUCKET_START_MINUTES, ARRAY(Float)))
@@ -73,7 +72,7 @@ async def build_fill_time_report(
 async def build_search_report(
     session: AsyncSession, org_id: UUID, period: Period
 ) -> SearchReport:
-    local_time = convert_to_london_time(AuditEntry.at)
+    local_time = build_london_time(AuditEntry.at)
     is_empty = AuditEntry.details.contains({"resultCount": 0})
     rows = await session.execute(
         select(

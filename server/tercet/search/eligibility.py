@@ -6,14 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     Integer,
     Label,
     SQLColumnExpression,
     and_,
     case,
-    cast,
-    func,
     literal_column,
     or_,
     select,
@@ -23,7 +20,7 @@ from sqlalchemy.sql.selectable import LateralFromClause
 
 from tercet.availability.models import MAX_SLOT_DURATION, AvailabilitySlot
 from tercet.core.geometry import build_distance_miles
-from tercet.core.london_time import LONDON
+from tercet.core.london_time import build_london_date
 from tercet.search.parameters import (
     EAST,
     EXPERTISE,
@@ -63,8 +60,7 @@ def build_has_matching_profile(
 
 
 def build_is_approved(instant: InstantExpression) -> ColumnElement[bool]:
-    london_date = cast(func.timezone(LONDON.key, instant), Date)
-    return DoctorProfile.s12_expiry_date >= london_date
+    return DoctorProfile.s12_expiry_date >= build_london_date(instant)
 
 
 def build_covers_instant(
